@@ -1,10 +1,14 @@
 """The schedule as clients receive it, over HTTP and Socket.IO."""
 
 from enum import StrEnum
+from typing import Annotated
 
-from pydantic import AwareDatetime
+from pydantic import AwareDatetime, Field
 
 from queueside.api_model import ApiModel
+from queueside.events.schemas import EventKey
+
+TeamNumber = Annotated[int, Field(ge=1, le=99_999)]
 
 
 class ItemKind(StrEnum):
@@ -78,3 +82,9 @@ class StatusMessage(ApiModel):
     event_key: str
     version: int
     changes: list[StatusChange]
+
+
+class SubscribeMessage(ApiModel):
+    """The payload of the Socket.IO `subscribe` event."""
+
+    event_key: EventKey
