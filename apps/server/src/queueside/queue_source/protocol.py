@@ -9,6 +9,8 @@ from queueside.events.schemas import EventSummary
 from queueside.pits.schemas import InspectionStatus, PitMap
 from queueside.schedule.schemas import Announcement, ItemKind
 
+SOURCE_TIMEOUT_SECONDS = 10
+
 
 class QueueSourceError(Exception):
     """A failed source call. `retry_after` is the delay that the source asked for, if any."""

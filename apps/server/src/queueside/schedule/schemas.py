@@ -29,6 +29,9 @@ class ItemStatus(StrEnum):
     FINISHED = "finished"
 
 
+CALLED_STATUSES = frozenset({ItemStatus.NOW_QUEUING, ItemStatus.ON_DECK, ItemStatus.ON_FIELD})
+
+
 class AnnouncementKind(StrEnum):
     ANNOUNCEMENT = "announcement"
     PARTS_REQUEST = "partsRequest"

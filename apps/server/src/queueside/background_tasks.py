@@ -1,0 +1,63 @@
+"""Background work whose failure is logged and never reaches the caller."""
+
+import asyncio
+import logging
+import time
+from collections.abc import Awaitable, Iterator
+from contextlib import contextmanager
+
+from queueside.database import DATABASE_ERRORS, describe_database_error
+
+logger = logging.getLogger(__name__)
+
+# Jobs run several times a second, so an outage would otherwise flood the log.
+DATABASE_ERROR_LOG_INTERVAL_SECONDS = 10
+next_log_times: dict[str, float] = {}
+
+
+@contextmanager
+def log_failure(operation_name: str) -> Iterator[None]:
+    try:
+        yield
+    except DATABASE_ERRORS as error:
+        if time.monotonic() >= next_log_times.get(operation_name, 0):
+            next_log_times[operation_name] = time.monotonic() + DATABASE_ERROR_LOG_INTERVAL_SECONDS
+            logger.warning(
+                "%s failed on a database error: %s", operation_name, describe_database_error(error)
+            )
+    except Exception:
+        logger.exception("%s failed", operation_name)
+
+
+class BackgroundTasks:
+    """A set of running tasks, each under a key that is unique while it runs."""
+
+    def __init__(self, operation_name: str) -> None:
+        self._operation_name = operation_name
+        self._tasks: dict[str, asyncio.Task[None]] = {}
+
+    def get_keys(self) -> list[str]:
+        return list(self._tasks)
+
+    def start(self, key: str, operation: Awaitable[None]) -> None:
+        self._tasks[key] = asyncio.create_task(self._run(key, operation))
+
+    async def wait_for_key(self, key: str, timeout_seconds: float) -> None:
+        """Wait for the task of `key`, if any. It keeps running after `timeout_seconds`."""
+        if task := self._tasks.get(key):
+            await asyncio.wait([task], timeout=timeout_seconds)
+
+    async def drain(self, timeout_seconds: float) -> None:
+        """Wait for every task, and cancel those still running after `timeout_seconds`."""
+        if tasks := list(self._tasks.values()):
+            await asyncio.wait(tasks, timeout=timeout_seconds)
+            for task in tasks:
+                task.cancel()
+            await asyncio.wait(tasks)
+
+    async def _run(self, key: str, operation: Awaitable[None]) -> None:
+        try:
+            with log_failure(self._operation_name):
+                await operation
+        finally:
+            self._tasks.pop(key, None)

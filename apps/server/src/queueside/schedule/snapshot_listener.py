@@ -1,0 +1,29 @@
+"""The LISTEN connection through which a process learns of the snapshots that any process stores."""
+
+import asyncio
+
+import psycopg
+from sqlalchemy import make_url
+
+from queueside.background_tasks import log_failure
+from queueside.database import CONNECTION_PARAMETERS
+from queueside.schedule.snapshot_cache import SnapshotCache
+from queueside.schedule.snapshot_writer import SNAPSHOT_CHANNEL
+
+RECONNECT_DELAY_SECONDS = 0.5
+
+
+async def listen_for_snapshots(database_url: str, cache: SnapshotCache) -> None:
+    """Run until cancelled, reconnecting after any failure."""
+    connection_url = make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+    while True:
+        with log_failure("LISTEN"):
+            async with await psycopg.AsyncConnection.connect(
+                connection_url, autocommit=True, **CONNECTION_PARAMETERS
+            ) as connection:
+                await connection.execute(f"LISTEN {SNAPSHOT_CHANNEL}")
+                # Notifications that were sent while no connection listened are lost.
+                await cache.reload(cache.get_keys())
+                async for notification in connection.notifies():
+                    await cache.reload([notification.payload])
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)

@@ -1,0 +1,65 @@
+"""The Socket.IO server. Each process emits to its own clients, with one room per event."""
+
+import logging
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+
+import socketio
+from pydantic import ValidationError
+
+from queueside.database import DATABASE_ERRORS
+from queueside.errors import ApiError
+from queueside.schedule.change_rules import find_new_announcements, find_status_changes
+from queueside.schedule.schemas import Schedule, StatusMessage, SubscribeMessage
+
+ROOM_PREFIX = "event:"
+MAX_MESSAGE_BYTES = 16 * 1024
+
+# Engine.IO logs a traceback for each malformed packet, which would let any client flood the log.
+protocol_logger = logging.getLogger(f"{__name__}.protocol")
+protocol_logger.setLevel(logging.CRITICAL)
+
+
+class SocketServer:
+    def __init__(self) -> None:
+        self.server = socketio.AsyncServer(
+            async_mode="asgi",
+            transports=["websocket"],
+            # An empty list turns the Origin check off. The data is public and no cookie is involved.
+            cors_allowed_origins=[],
+            # A client's messages are handled in order, so it cannot accumulate tasks.
+            async_handlers=False,
+            max_http_buffer_size=MAX_MESSAGE_BYTES,
+            logger=protocol_logger,
+            engineio_logger=protocol_logger,
+        )
+
+    def accept_subscriptions(self, load_event: Callable[[str], Awaitable[object]]) -> None:
+        """`load_event` starts the polling of the event key that it receives."""
+
+        async def handle_subscribe(session_id: str, payload: object = None, *_ignored: object) -> None:
+            try:
+                event_key = SubscribeMessage.model_validate(payload).event_key
+            except ValidationError:
+                return
+            for room in self.server.rooms(session_id):
+                if room.startswith(ROOM_PREFIX):
+                    await self.server.leave_room(session_id, room)
+            await self.server.enter_room(session_id, ROOM_PREFIX + event_key)
+            # The subscription stays after a failure and takes effect once a read has loaded the event.
+            with suppress(ApiError, *DATABASE_ERRORS):
+                await load_event(event_key)
+
+        self.server.on("subscribe", handle_subscribe)
+
+    def has_subscribers(self, event_key: str) -> bool:
+        participants = self.server.manager.get_participants("/", ROOM_PREFIX + event_key)
+        return next(participants, None) is not None
+
+    async def broadcast_changes(self, previous: Schedule, current: Schedule) -> None:
+        room = ROOM_PREFIX + current.event_key
+        if changes := find_status_changes(previous, current):
+            message = StatusMessage(event_key=current.event_key, version=current.version, changes=changes)
+            await self.server.emit("status", message.model_dump(mode="json"), room=room)
+        for announcement in find_new_announcements(previous, current):
+            await self.server.emit("announcement", announcement.model_dump(mode="json"), room=room)
