@@ -1,0 +1,1 @@
+export { EventPickerScreen as default } from "@/screens/EventPickerScreen";

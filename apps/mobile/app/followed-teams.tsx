@@ -1,0 +1,1 @@
+export { FollowedTeamsScreen as default } from "@/screens/FollowedTeamsScreen";

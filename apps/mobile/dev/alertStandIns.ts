@@ -1,0 +1,5 @@
+import type { AlertServices } from "@/services/alerts/alertServices";
+
+export function createAlertStandIns(): AlertServices {
+  return {};
+}

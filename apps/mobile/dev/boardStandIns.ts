@@ -1,0 +1,5 @@
+import type { BoardServices } from "@/services/board/boardServices";
+
+export function createBoardStandIns(): BoardServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CardServices } from "@/services/cards/cardServices";
+
+export function createCardStandIns(): CardServices {
+  return {};
+}

@@ -1,0 +1,82 @@
+import Star from "lucide-react-native/icons/star";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { ScheduleItem } from "@/api/types";
+import { AppText } from "@/components/common/AppText";
+import { Card } from "@/components/common/Card";
+import { Icon } from "@/components/common/Icon";
+import { useTimeFormatter } from "@/stores/deviceStore";
+import { useColors } from "@/theme/theme";
+import { SPACING } from "@/theme/tokens";
+import { ALLIANCES, getAllianceTeams } from "@/utilities/schedule/matches";
+import { describeMatch, formatMatchTimes } from "@/utilities/schedule/matchText";
+import { hasFollowedTeam } from "@/utilities/schedule/scheduleRows";
+import type { TeamColorMap } from "@/utilities/teams/following";
+
+import { AllianceStrip } from "./AllianceStrip";
+import { StatusChip } from "./StatusChip";
+
+interface MatchRowProps {
+  match: ScheduleItem;
+  teamColors: TeamColorMap;
+  isSelected: boolean;
+  onPress: (matchId: string) => void;
+}
+
+export const MatchRow = memo(function MatchRow({
+  match,
+  teamColors,
+  isSelected,
+  onPress
+}: MatchRowProps): ReactNode {
+  const colors = useColors();
+  const formatter = useTimeFormatter();
+  const isFollowed = hasFollowedTeam(match, teamColors);
+  return (
+    <Card
+      isEmphasized={isFollowed}
+      isSelected={isSelected}
+      onPress={() => onPress(match.id)}
+      accessibilityLabel={describeMatch(match, teamColors, formatter)}
+      style={styles.row}
+    >
+      <View style={styles.summary}>
+        <View style={styles.title}>
+          <AppText variant="action" style={styles.label}>
+            {match.shortLabel}
+          </AppText>
+          {isFollowed && (
+            <View testID="followed-star">
+              <Icon icon={Star} size="sm" color="accentText" fill={colors.accentText} />
+            </View>
+          )}
+        </View>
+        <AppText variant="detail" color="textSecondary" style={styles.times}>
+          {formatMatchTimes(match, formatter.formatShortTime)}
+        </AppText>
+        <StatusChip status={match.status} />
+      </View>
+      <View style={styles.alliances}>
+        {ALLIANCES.map((alliance) => (
+          <AllianceStrip
+            key={alliance}
+            alliance={alliance}
+            teams={getAllianceTeams(match, alliance)}
+            teamColors={teamColors}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The alliances move below the summary when a fourth team or large text leaves no room beside it.
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
+  summary: { flexGrow: 3, flexBasis: 120, alignItems: "flex-start", gap: SPACING.xxs },
+  title: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  label: { flexShrink: 1 },
+  times: { fontSize: 12, letterSpacing: -0.2 },
+  alliances: { flexGrow: 1, maxWidth: "100%", gap: SPACING.xs }
+});

@@ -1,0 +1,31 @@
+import type { CacheEntry } from "@/api/cachedResource";
+import { hasErrorStatus } from "@/api/httpClient";
+import { useActiveEvent, useEventResources } from "@/providers/ActiveEventProvider";
+import { useHasNetwork } from "@/stores/deviceStore";
+import { type ConnectionState, type Freshness, getConnectionState } from "@/utilities/schedule/connection";
+
+import { useResourceEntry } from "./useResource";
+
+function selectFreshness({ fetchedAtMs, dataAsOfMs }: CacheEntry<unknown>): Freshness {
+  return { fetchedAtMs, dataAsOfMs: dataAsOfMs ?? fetchedAtMs };
+}
+
+/** The age of the schedule. It changes on every poll. */
+export function useFreshness(): Freshness | undefined {
+  return useResourceEntry(useEventResources()?.schedule, selectFreshness).data;
+}
+
+export function useConnectionState(): ConnectionState {
+  const isDemo = useActiveEvent()?.isDemo === true;
+  const hasNetwork = useHasNetwork();
+  const { data } = useResourceEntry(useEventResources()?.schedule, (entry) =>
+    getConnectionState({
+      ...selectFreshness(entry),
+      hasNetwork,
+      failureCount: entry.failures?.count ?? 0,
+      isEventGone: hasErrorStatus(entry.failures?.lastError, 404)
+    })
+  );
+  if (isDemo) return "live";
+  return data ?? (hasNetwork ? "live" : "offline");
+}

@@ -1,0 +1,5 @@
+import type { AlertServices } from "./alertServices";
+
+export function createDeviceAlertServices(): AlertServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BoardServices } from "./boardServices";
+
+export function createDeviceBoardServices(): BoardServices {
+  return {};
+}

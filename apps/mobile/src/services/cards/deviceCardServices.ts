@@ -1,0 +1,5 @@
+import type { CardServices } from "./cardServices";
+
+export function createDeviceCardServices(): CardServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function loadAlertData(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,3 @@
+export function loadBoardData(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,3 @@
+export function loadCards(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,14 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { loadAsync } from "expo-font";
+
+import { FONT } from "./tokens";
+
+export function loadFonts(): Promise<void> {
+  return loadAsync({
+    [FONT.regular]: Inter_400Regular,
+    [FONT.semibold]: Inter_600SemiBold,
+    [FONT.bold]: Inter_700Bold
+  });
+}
