@@ -17,7 +17,7 @@ function getCardUrl(apiUrl: string): URL | null {
 }
 
 export default function createConfig(): ExpoConfig {
-  const { APP_IDENTIFIER = "app.queueside", APPLE_TEAM_ID, GOOGLE_SERVICES_FILE } = process.env;
+  const identifier = process.env.APP_IDENTIFIER ?? "app.queueside";
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
   const cardUrl = getCardUrl(apiUrl);
 
@@ -37,18 +37,20 @@ export default function createConfig(): ExpoConfig {
     icon: "./assets/images/icon.png",
     experiments: { reactCompiler: true },
     ios: {
-      bundleIdentifier: APP_IDENTIFIER,
-      appleTeamId: APPLE_TEAM_ID,
+      bundleIdentifier: identifier,
+      appleTeamId: process.env.APPLE_TEAM_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       associatedDomains: cardUrl ? [`applinks:${cardUrl.host}`] : undefined,
       entitlements: { "com.apple.developer.usernotifications.time-sensitive": true }
     },
     android: {
-      package: APP_IDENTIFIER,
-      googleServicesFile: GOOGLE_SERVICES_FILE,
+      package: identifier,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       // A cloud backup would upload the deviceId and restore it on a second phone.
       allowBackup: false,
+      // Without an exact alarm, Android may deliver a queue reminder minutes late.
+      permissions: ["android.permission.SCHEDULE_EXACT_ALARM", "android.permission.VIBRATE"],
       blockedPermissions: BLOCKED_PERMISSIONS,
       adaptiveIcon: {
         backgroundColor: BACKGROUND_COLOR,
@@ -76,8 +78,8 @@ export default function createConfig(): ExpoConfig {
       [
         "expo-widgets",
         {
-          bundleIdentifier: `${APP_IDENTIFIER}.widgets`,
-          groupIdentifier: `group.${APP_IDENTIFIER}`,
+          bundleIdentifier: `${identifier}.widgets`,
+          groupIdentifier: `group.${identifier}`,
           enablePushNotifications: true,
           frequentUpdates: true
         }

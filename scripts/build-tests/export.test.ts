@@ -67,7 +67,7 @@ for (const platform of ["ios", "android"]) {
     test("is at most 8 MB", (context) => {
       const sizeBytes = statSync(findOutput(platform, ".hbc")).size;
 
-      context.diagnostic(`${String(sizeBytes)} bytes`);
+      context.diagnostic(`${sizeBytes} bytes`);
       assert.ok(sizeBytes <= MAX_BUNDLE_BYTES);
     });
   });

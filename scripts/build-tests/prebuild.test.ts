@@ -106,6 +106,10 @@ describe("the Android project", () => {
     });
   }
 
+  test("may schedule exact reminders", () => {
+    assertContains(MANIFEST, '<uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM"/>');
+  });
+
   test("opens verified card links", () => {
     assertContains(MANIFEST, 'android:autoVerify="true"');
     assertContains(MANIFEST, 'android:scheme="https" android:host="queueside.example" android:path="/card"');
