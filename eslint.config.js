@@ -3,7 +3,14 @@ const expoConfig = require("eslint-config-expo/flat");
 const typescriptEslint = require("typescript-eslint");
 
 const PRODUCT_FILES = ["apps/mobile/{app,src}/**/*.{ts,tsx}", "apps/mobile/index.ts"];
-const APP_SOURCE_FILES = [...PRODUCT_FILES, "apps/mobile/dev/**/*.{ts,tsx}"];
+const SOURCE_FILES = [
+  ...PRODUCT_FILES,
+  "apps/mobile/app.config.ts",
+  "apps/mobile/{dev,plugins}/**/*.{ts,tsx}",
+  "e2e/support/**/*.ts",
+  "playwright.config.ts",
+  "scripts/*.ts"
+];
 
 const barrelImports = [
   {
@@ -53,7 +60,7 @@ module.exports = defineConfig([
     }
   },
   {
-    files: APP_SOURCE_FILES,
+    files: SOURCE_FILES,
     extends: [typescriptEslint.configs.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
@@ -61,6 +68,15 @@ module.exports = defineConfig([
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-confusing-void-expression": ["error", { ignoreArrowShorthand: true }],
       "@typescript-eslint/restrict-template-expressions": ["error", { allowNumber: true }]
+    }
+  },
+  {
+    files: ["e2e/**"],
+    rules: {
+      // Expo does not bundle these files, so it inlines none of their variables.
+      "expo/no-dynamic-env-var": "off",
+      // Playwright reads a fixture's dependencies from its first parameter, which must be an object pattern.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }]
     }
   },
   { files: PRODUCT_FILES, rules: restrictImports([standInImports]) },

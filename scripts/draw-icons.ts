@@ -29,7 +29,7 @@ const ICONS: Icon[] = [
 function drawIcon({ scale, color, background }: Icon): string {
   return `
     <svg viewBox="-50 -50 100 100" style="position: fixed; inset: 0; background: ${background}">
-      <path d="M-39 -34 L-6 0 L-39 34 M10 -34 L43 0 L10 34" transform="scale(${String(scale)})" fill="none"
+      <path d="M-39 -34 L-6 0 L-39 34 M10 -34 L43 0 L10 34" transform="scale(${scale})" fill="none"
         stroke="${color}" stroke-width="18" stroke-linecap="round" stroke-linejoin="round" />
     </svg>`;
 }
