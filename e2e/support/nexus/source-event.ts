@@ -95,11 +95,13 @@ export class SourceEvent {
     await this.publish();
   }
 
-  /** Posts the current event status to the server, as Nexus does after a change. */
+  /** Posts the event status in `data` to the server, as Nexus does after a change. */
   async deliverWebhook(): Promise<void> {
     const response = await this.request.post(`${getServiceUrl("api")}/webhooks/nexus`, {
       headers: { "Nexus-Token": NEXUS_WEBHOOK_TOKEN },
-      data: stampEventStatus(this.key, this.buildResponses().status.body)
+      data: stampEventStatus(this.key, this.buildEventStatus()),
+      // Retries only a kept-alive connection that the server has just closed.
+      maxRetries: 1
     });
     await expect(response).toBeOK();
   }
@@ -109,10 +111,15 @@ export class SourceEvent {
     await this.request.delete(`${getServiceUrl("nexus")}/control/${this.key}`);
   }
 
+  private buildEventStatus(): object {
+    const { matches, announcements, partsRequests } = this.data;
+    return { matches, announcements, partsRequests };
+  }
+
   private buildResponses(): NexusResponses {
-    const { matches, announcements, partsRequests, teams, pits, map, inspection } = this.data;
+    const { teams, pits, map, inspection } = this.data;
     return {
-      status: buildResponse({ matches, announcements, partsRequests }),
+      status: buildResponse(this.buildEventStatus()),
       teams: buildResponse(teams),
       pits: buildResponse(pits),
       map: buildResponse(map),

@@ -42,7 +42,8 @@ export function createNexusStandIn(): Server {
       : response;
   }
 
-  return createServer((request, response) => {
+  // The default keep-alive timeout equals the poll interval, which would reset connections in use.
+  return createServer({ keepAliveTimeout: 0 }, (request, response) => {
     void handleRequest(request).then(({ statusCode, body }) => {
       response.writeHead(statusCode, { "Content-Type": "application/json" }).end(JSON.stringify(body));
     });
