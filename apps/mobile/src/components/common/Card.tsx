@@ -6,11 +6,11 @@ import { RADIUS, SPACING } from "@/theme/tokens";
 
 import { Touchable } from "./Touchable";
 
-const PADDING = { none: 0, regular: SPACING.md, large: SPACING.lg };
+const PADDING = { regular: SPACING.md, large: SPACING.lg };
 
 interface CardProps {
   children: ReactNode;
-  padding?: keyof typeof PADDING;
+  padding?: keyof typeof PADDING | "none";
   /** Draws the bold accent border. */
   isEmphasized?: boolean;
   /** Marks the card whose detail is open in the other pane. */
@@ -30,7 +30,8 @@ export function Card({ padding = "regular", onPress, ...props }: CardProps): Rea
     styles.card,
     props.isEmphasized && styles.emphasized,
     props.isSelected && styles.selected,
-    { borderWidth, padding: Math.max(0, PADDING[padding] - borderWidth) },
+    { borderWidth },
+    padding !== "none" && { padding: PADDING[padding] - borderWidth },
     props.style
   ];
   const sharedProps = { style, testID: props.testID, "aria-label": props.accessibilityLabel };

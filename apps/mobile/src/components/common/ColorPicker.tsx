@@ -20,17 +20,17 @@ export function ColorPicker({ label, options, value, onChange }: ColorPickerProp
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => (
+      {options.map(({ name, value: color }) => (
         <Touchable
-          key={option.value}
+          key={color}
           role="radio"
-          aria-label={option.name}
-          aria-checked={option.value === value}
-          onPress={() => onChange(option.value)}
+          aria-label={name}
+          aria-checked={color === value}
+          onPress={() => onChange(color)}
           style={styles.target}
         >
-          <View style={[styles.swatch, { backgroundColor: option.value }]}>
-            {option.value === value && <Icon icon={Check} color="onBrightFill" />}
+          <View style={[styles.swatch, { backgroundColor: color }]}>
+            {color === value && <Icon icon={Check} color="onBrightFill" />}
           </View>
         </Touchable>
       ))}

@@ -38,7 +38,7 @@ export function MatchTimeline({ match }: { match: ScheduleItem }): ReactNode {
   const currentIndex = CURRENT_STEP_INDEX[match.status];
 
   return (
-    <Card style={styles.timeline}>
+    <Card padding="none" style={styles.timeline}>
       {STEPS.map((step, index) => {
         const time = match[step.timeKey];
         const isReached = index <= currentIndex;
