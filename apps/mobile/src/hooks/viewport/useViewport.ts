@@ -1,0 +1,56 @@
+import { useCallback, useMemo, useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
+import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
+
+import { useIsReducedMotion } from "@/stores/deviceStore";
+import {
+  type Bounds,
+  type Camera,
+  clampCamera,
+  getFitCamera,
+  type Size,
+  type ViewportLayout
+} from "@/utilities/viewport/viewport";
+
+/** Not zero, because the scale is a divisor. */
+const UNMEASURED_SIZE: Size = { width: 1, height: 1 };
+const CAMERA_ANIMATION = { duration: 320, easing: Easing.out(Easing.cubic) };
+
+export interface Viewport {
+  layout: ViewportLayout;
+  isMeasured: boolean;
+  /** Gestures set it, with the functions of utilities/viewport. */
+  camera: SharedValue<Camera>;
+  /** Animates to `target`, within the limits, or jumps there under reduced motion. Callable on either thread. */
+  moveCamera: (target: Camera) => void;
+  /** For the view that holds the `ViewportSvg` and receives the gestures. */
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+/**
+ * A camera over `contentBounds`, which must keep its identity between renders. The camera starts fitted and keeps
+ * its center when the view is resized. For different bounds, remount the caller with a `key`.
+ */
+export function useViewport(contentBounds: Bounds, maxScale: number): Viewport {
+  const [viewSize, setViewSize] = useState(UNMEASURED_SIZE);
+  const isReducedMotion = useIsReducedMotion();
+  const camera = useSharedValue(getFitCamera(contentBounds));
+  const layout = useMemo(() => ({ viewSize, contentBounds, maxScale }), [viewSize, contentBounds, maxScale]);
+
+  const moveCamera = useCallback(
+    (target: Camera) => {
+      "worklet";
+      const clampedTarget = clampCamera(layout, target);
+      camera.set(isReducedMotion ? clampedTarget : withTiming(clampedTarget, CAMERA_ANIMATION));
+    },
+    [camera, layout, isReducedMotion]
+  );
+
+  const onLayout = useCallback((event: LayoutChangeEvent) => {
+    const { width, height } = event.nativeEvent.layout;
+    // A hidden view reports a size of zero.
+    if (width > 0 && height > 0) setViewSize({ width, height });
+  }, []);
+
+  return { layout, isMeasured: viewSize !== UNMEASURED_SIZE, camera, moveCamera, onLayout };
+}
