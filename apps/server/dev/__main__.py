@@ -7,6 +7,7 @@ from pydantic import Field
 from starlette.middleware.cors import CORSMiddleware
 
 from dev.databases import create_database_if_missing, migrate_database
+from dev.fake_push_gateway import FakePushGateway
 from queueside.app import create_app
 from queueside.process import configure_logging, load_settings, open_nexus_client, serve_app
 from queueside.queue_source.protocol import QueueSource
@@ -31,10 +32,12 @@ async def main() -> None:
     create_database_if_missing(settings.database_url)
     migrate_database(settings.database_url)
     configure_logging()
+    # The gateway delivers nothing, so a developer's phone must be told to raise its own alerts.
+    push_gateway = FakePushGateway(is_available=False)
     async with open_queue_source(settings) as queue_source:
         # The browser preview is served from another origin. The app on a phone needs no CORS.
         app = CORSMiddleware(
-            create_app(settings, queue_source, None),
+            create_app(settings, queue_source, push_gateway),
             allow_origins=["*"],
             allow_methods=["*"],
             allow_headers=["*"],

@@ -2,7 +2,6 @@
 
 from importlib.metadata import version
 
-import socketio
 from fastapi import FastAPI
 from starlette.types import ASGIApp
 
@@ -29,8 +28,7 @@ def create_app(settings: Settings, queue_source: QueueSource, push_gateway: Push
 
 
 def create_asgi_app(services: Services) -> ASGIApp:
-    app: ASGIApp = socketio.ASGIApp(services.sockets.server, create_http_api(services))
-    return app
+    return services.sockets.wrap_app(create_http_api(services))
 
 
 def create_http_api(services: Services) -> FastAPI:
@@ -53,7 +51,7 @@ def create_http_api(services: Services) -> FastAPI:
     api.include_router(create_schedule_router(services.schedules))
     api.include_router(create_pits_router(services.pits))
     api.include_router(create_events_router(services.events))
-    api.include_router(create_devices_router())
+    api.include_router(create_devices_router(services.devices, services.registration_limiter))
     api.include_router(create_webhook_router(services.settings.nexus_webhook_token, services.snapshot_writer))
     api.include_router(create_health_router(services.sessions))
     api.include_router(create_card_page_router())

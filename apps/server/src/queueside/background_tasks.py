@@ -36,6 +36,12 @@ class BackgroundTasks:
         self._operation_name = operation_name
         self._tasks: dict[str, asyncio.Task[None]] = {}
 
+    def __len__(self) -> int:
+        return len(self._tasks)
+
+    def __contains__(self, key: str) -> bool:
+        return key in self._tasks
+
     def get_keys(self) -> list[str]:
         return list(self._tasks)
 
@@ -47,10 +53,14 @@ class BackgroundTasks:
         if task := self._tasks.get(key):
             await asyncio.wait([task], timeout=timeout_seconds)
 
+    async def wait_for_all(self, timeout_seconds: float) -> None:
+        if self._tasks:
+            await asyncio.wait(self._tasks.values(), timeout=timeout_seconds)
+
     async def drain(self, timeout_seconds: float) -> None:
         """Wait for every task, and cancel those still running after `timeout_seconds`."""
+        await self.wait_for_all(timeout_seconds)
         if tasks := list(self._tasks.values()):
-            await asyncio.wait(tasks, timeout=timeout_seconds)
             for task in tasks:
                 task.cancel()
             await asyncio.wait(tasks)

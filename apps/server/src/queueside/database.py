@@ -1,12 +1,13 @@
 """The PostgreSQL engine and the base class of the ORM models."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any, ClassVar
 
 import psycopg
-from sqlalchemy import URL, DateTime, MetaData, Text, exc, make_url
+from sqlalchemy import ARRAY, URL, DateTime, MetaData, TableValuedAlias, Text, exc, func, literal, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -54,3 +55,17 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 def describe_database_error(error: BaseException) -> str:
     """Return the first line only, because PostgreSQL's DETAIL line can quote a token or a device id."""
     return str(error).partition("\n")[0]
+
+
+def unnest_rows(
+    columns: Sequence[InstrumentedAttribute[Any]], rows: Sequence[Sequence[object]]
+) -> TableValuedAlias:
+    """Return `rows` as a table with the names and types of `columns`. `rows` must not be empty.
+
+    Each column is bound as one array, so a statement on thousands of rows takes one round trip.
+    """
+    arrays = [
+        literal(list(values), ARRAY(column.type))
+        for column, values in zip(columns, zip(*rows, strict=True), strict=True)
+    ]
+    return func.unnest(*arrays).table_valued(*(column.key for column in columns)).render_derived()

@@ -10,6 +10,8 @@ from typing import NamedTuple
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from queueside.background_tasks import log_failure
+from queueside.push.services import PushServices
+from queueside.retention import delete_expired_data
 from queueside.schedule.snapshot_listener import listen_for_snapshots
 from queueside.services import Services
 
@@ -27,6 +29,17 @@ def list_jobs(services: Services) -> list[Job]:
         Job("Cache maintenance", timedelta(seconds=15), partial(maintain_caches, services)),
         Job("End date update", timedelta(hours=1), services.events.update_end_dates),
         Job("Poll claim", timedelta(seconds=0.2), services.poller.start_due_polls),
+        Job("Retention", timedelta(hours=1), partial(delete_expired_data, services.sessions, services.clock)),
+        *(list_push_jobs(services.push) if services.push else []),
+    ]
+
+
+def list_push_jobs(push: PushServices) -> list[Job]:
+    return [
+        Job("Alert dispatch", timedelta(seconds=0.2), push.alert_dispatcher.dispatch_due_alerts),
+        Job("Live display pass", timedelta(seconds=0.2), push.live_displays.update_due_events),
+        Job("Push retry", timedelta(seconds=0.5), push.call_queue.start_due_calls),
+        Job("Push failure handling", timedelta(seconds=1), push.failures.flush),
     ]
 
 
@@ -48,7 +61,15 @@ async def run_job(job: Job) -> None:
 
 
 async def drain_tasks(services: Services) -> None:
-    await services.poller.tasks.drain(DRAIN_TIMEOUT_SECONDS)
+    """Let the running polls and sends finish. The outbox keeps the alerts that were not sent."""
+    if push := services.push:
+        task_sets = [services.poller.tasks, push.alert_dispatcher.tasks, push.call_queue.tasks]
+    else:
+        task_sets = [services.poller.tasks]
+    await asyncio.gather(*(tasks.drain(DRAIN_TIMEOUT_SECONDS) for tasks in task_sets))
+    if push:
+        with log_failure("Alert dispatch"):
+            await push.alert_dispatcher.record_outcomes()
 
 
 @asynccontextmanager

@@ -1,4 +1,4 @@
-"""The wiring of one process's services."""
+"""The wiring of one process's services. Constructing them opens no connection and starts no task."""
 
 from datetime import timedelta
 
@@ -6,9 +6,12 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from queueside.clock import Clock, get_current_time
 from queueside.database import create_database_engine
+from queueside.devices.rate_limiter import RateLimiter
+from queueside.devices.service import DeviceService
 from queueside.events.service import EventService
 from queueside.pits.service import PitService
 from queueside.push.gateway import PushGateway
+from queueside.push.services import PushServices
 from queueside.queue_source.protocol import QueueSource
 from queueside.schedule.poller import Poller
 from queueside.schedule.service import ScheduleService
@@ -19,8 +22,6 @@ from queueside.settings import Settings
 
 
 class Services:
-    """Constructing the services opens no connection and starts no task."""
-
     def __init__(
         self,
         settings: Settings,
@@ -29,17 +30,20 @@ class Services:
         clock: Clock = get_current_time,
     ) -> None:
         self.settings = settings
+        self.clock = clock
         self.engine = create_database_engine(settings.database_url)
         self.sessions = sessions = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.push = PushServices(push_gateway, sessions, clock) if push_gateway else None
 
         self.events = EventService(queue_source, sessions, clock)
         self.sockets = SocketServer()
-        self.snapshot_cache = SnapshotCache(sessions, clock, on_change=self.sockets.broadcast_changes)
-        self.snapshot_writer = SnapshotWriter(sessions, self.snapshot_cache, clock)
+        self.snapshot_cache = cache = SnapshotCache(sessions, clock, on_change=self.sockets.broadcast_changes)
+        self.snapshot_writer = SnapshotWriter(sessions, cache, clock, has_gateway=self.push is not None)
         poll_interval = timedelta(seconds=settings.poll_interval_seconds)
-        self.poller = Poller(
-            queue_source, sessions, self.snapshot_writer, self.snapshot_cache, poll_interval, clock
-        )
-        self.schedules = ScheduleService(self.events, self.snapshot_cache, self.poller, sessions)
+        self.poller = Poller(queue_source, sessions, self.snapshot_writer, cache, poll_interval, clock)
+        self.schedules = ScheduleService(self.events, cache, self.poller, sessions)
         self.sockets.accept_subscriptions(self.schedules.get_snapshot)
+
         self.pits = PitService(queue_source, self.events, self.schedules, clock)
+        self.devices = DeviceService(self.events, self.schedules, self.push, sessions, clock)
+        self.registration_limiter = RateLimiter(settings.registrations_per_minute, clock)

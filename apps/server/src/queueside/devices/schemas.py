@@ -38,7 +38,7 @@ class AlertPrefs(ApiModel):
 class DeviceRegistration(ApiModel):
     """The complete state of one device. Each request replaces the previous registration."""
 
-    device_id: UUID
+    device_id: UUID = Field(repr=False)
     platform: Platform
     push_token: TokenValue | None = Field(repr=False, description="The APNs or FCM device token.")
     live_activity_token: TokenValue | None = Field(
@@ -60,17 +60,7 @@ class DeviceRegistration(ApiModel):
         default=None, description="iOS: the APNs environment that issued the tokens."
     )
     live_activity_started_at: AwareDatetime | None = Field(
-        default=None, description="iOS: when the activity of `liveActivityToken` started."
-    )
-    live_activity_dismissed_at: AwareDatetime | None = Field(
-        default=None,
-        description="When the user dismissed the live display. The server does not restart it that day.",
-    )
-    utc_offset_minutes: int | None = Field(
-        default=None,
-        ge=-720,
-        le=840,
-        description="Local time minus UTC (-480 in California in winter). The day ends at local midnight.",
+        default=None, description="iOS: when the running activity started, even if it has no token yet."
     )
 
     @model_validator(mode="after")

@@ -25,3 +25,7 @@ class Event(Base):
     poll_started_at: Mapped[datetime | None]
     failure_count: Mapped[int] = mapped_column(default=0)
     retry_at: Mapped[datetime | None]
+
+    # The last pass over the event's live displays, which all processes share.
+    display_version: Mapped[int | None] = mapped_column(BigInteger)
+    display_pass_at: Mapped[datetime | None]

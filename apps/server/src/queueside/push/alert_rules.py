@@ -49,7 +49,7 @@ def find_due_keys(previous: Schedule | None, current: Schedule, now: datetime) -
 
 
 def select_keys(
-    keys: Iterable[AlertKey], enabled_types: Container[AlertType], alerted_teams: Container[int]
+    keys: Iterable[AlertKey], enabled_types: Container[str], alerted_teams: Container[int]
 ) -> tuple[AlertKey, ...]:
     """Return one device's share of `keys`. `alerted_teams` are its followed teams that are not muted."""
     return tuple(

@@ -12,7 +12,11 @@ class InvalidTokenError(Exception):
 
 @runtime_checkable
 class PushGateway(Protocol):
-    """Returning means accepted. `InvalidTokenError` clears the token, and other errors are retried twice."""
+    """Returning means accepted. `InvalidTokenError` clears the token, and other errors are retried twice.
+
+    An implementation may also have the attribute `is_available`. While it is false, `POST /devices` tells
+    the app to raise its own alerts.
+    """
 
     async def register(self, device: DeviceRegistration) -> None: ...
 

@@ -6,7 +6,7 @@ from typing import Literal
 from pydantic import AwareDatetime, Field
 
 from queueside.api_model import ApiModel
-from queueside.devices.schemas import Platform
+from queueside.devices.schemas import ApnsEnvironment, Platform
 from queueside.schedule.schemas import ItemStatus
 
 Alliance = Literal["red", "blue"]
@@ -17,6 +17,7 @@ class PushToken(ApiModel):
 
     platform: Platform
     value: str = Field(repr=False)
+    apns_environment: ApnsEnvironment | None = None
 
 
 class AlertType(StrEnum):

@@ -7,7 +7,7 @@ from typing import Annotated
 from fastapi import APIRouter, Header, Request, Response
 from pydantic import SecretStr
 
-from queueside.background_tasks import log_failure
+from queueside.database import DATABASE_ERRORS, describe_database_error
 from queueside.errors import ApiError, document_errors
 from queueside.queue_source.nexus_event_parser import parse_event_status
 from queueside.queue_source.nexus_fields import decode_json
@@ -34,12 +34,12 @@ def create_webhook_router(expected_token: SecretStr | None, snapshot_writer: Sna
         if body.strip() in (b"", b"{}"):
             return
         try:
-            status = parse_event_status(decode_json(body))
+            await snapshot_writer.apply_status(parse_event_status(decode_json(body)))
         except QueueSourceError as error:
             logger.warning("Rejected a webhook delivery: %s", error)
             raise ApiError(422, "invalid_request", str(error)) from None
-        # Nexus never retries and disables a webhook that keeps failing, and the next poll has the same data.
-        with log_failure("Webhook delivery"):
-            await snapshot_writer.apply_status(status)
+        except DATABASE_ERRORS as error:
+            # Nexus never retries and disables a webhook that keeps failing. The next poll has the same data.
+            logger.warning("Dropped a webhook delivery: %s", describe_database_error(error))
 
     return router

@@ -3,11 +3,12 @@
 import logging
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, case, or_, select, update
+from sqlalchemy import ColumnElement, case, exists, or_, select, update
 
 from queueside.background_tasks import BackgroundTasks
 from queueside.clock import Clock
 from queueside.database import SessionFactory
+from queueside.devices.models import Device
 from queueside.events.models import Event
 from queueside.queue_source.protocol import QueueSource, QueueSourceError
 from queueside.schedule.snapshot_cache import SnapshotCache
@@ -65,7 +66,7 @@ class Poller:
             (is_read | Event.has_active_match, now - self._interval), else_=now - IDLE_POLL_INTERVAL
         )
         return (
-            is_read
+            (is_read | exists().where(Device.event_key == Event.key))
             & is_not_over
             & (Event.poll_started_at.is_(None) | (Event.poll_started_at <= cutoff))
             & (Event.retry_at.is_(None) | (Event.retry_at <= now))

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from queueside.clock import Clock
 from queueside.database import SessionFactory
 from queueside.events.models import Event
+from queueside.push.alert_outbox import queue_alerts
 from queueside.queue_source.protocol import QueueSourceError, SourceEventStatus
 from queueside.schedule.change_rules import find_status_changes, is_new_version
 from queueside.schedule.schemas import CALLED_STATUSES, ItemStatus, Schedule
@@ -22,13 +23,16 @@ ACTIVE_STATUSES = CALLED_STATUSES | {ItemStatus.QUEUING_SOON}
 
 
 class SnapshotWriter:
-    def __init__(self, sessions: SessionFactory, cache: SnapshotCache, clock: Clock) -> None:
+    def __init__(
+        self, sessions: SessionFactory, cache: SnapshotCache, clock: Clock, *, has_gateway: bool
+    ) -> None:
+        self._has_gateway = has_gateway
         self._sessions = sessions
         self._cache = cache
         self._clock = clock
 
     async def apply_status(self, status: SourceEventStatus) -> None:
-        """Store `status` and notify every process. An event that no client has asked for is ignored."""
+        """Store `status`, queue its alerts and notify every process. Ignore an event that is not stored."""
         if status.data_as_of > self._clock() + MAX_CLOCK_SKEW:
             # Stored, it would make every correct response look older.
             raise QueueSourceError(f"The response time {status.data_as_of} is ahead of this server's clock")
@@ -50,6 +54,8 @@ class SnapshotWriter:
                 event.has_active_match = any(item.status in ACTIVE_STATUSES for item in schedule.items)
                 if stored is None or find_status_changes(stored, schedule):
                     event.status_changed_at = self._clock()
+                if self._has_gateway:
+                    await queue_alerts(session, stored, schedule, self._clock())
             event.data_as_of = status.data_as_of
             await session.execute(select(func.pg_notify(SNAPSHOT_CHANNEL, event.key)))
 

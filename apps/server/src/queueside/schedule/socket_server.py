@@ -1,11 +1,13 @@
 """The Socket.IO server. Each process emits to its own clients, with one room per event."""
 
 import logging
+import re
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 
 import socketio
 from pydantic import ValidationError
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from queueside.database import DATABASE_ERRORS
 from queueside.errors import ApiError
@@ -14,10 +16,26 @@ from queueside.schedule.schemas import Schedule, StatusMessage, SubscribeMessage
 
 ROOM_PREFIX = "event:"
 MAX_MESSAGE_BYTES = 16 * 1024
+# Engine.IO's close and pong, or a message that holds Socket.IO's connect, disconnect or event.
+EXPECTED_FRAME_PATTERN = re.compile(r"[13]$|4[012]")
 
 # Engine.IO logs a traceback for each malformed packet, which would let any client flood the log.
 protocol_logger = logging.getLogger(f"{__name__}.protocol")
 protocol_logger.setLevel(logging.CRITICAL)
+
+
+def skip_unexpected_frames(receive: Receive) -> Receive:
+    """Engine.IO raises on a frame that it cannot decode, which drops the connection without cleaning up."""
+
+    async def receive_expected_frame() -> Message:
+        while True:
+            message = await receive()
+            if message["type"] != "websocket.receive" or EXPECTED_FRAME_PATTERN.match(
+                message.get("text") or ""
+            ):
+                return message
+
+    return receive_expected_frame
 
 
 class SocketServer:
@@ -33,6 +51,17 @@ class SocketServer:
             logger=protocol_logger,
             engineio_logger=protocol_logger,
         )
+
+    def wrap_app(self, http_app: ASGIApp) -> ASGIApp:
+        """Return an app that serves `/socket.io/` and passes everything else to `http_app`."""
+        combined_app = socketio.ASGIApp(self.server, http_app)
+
+        async def app(scope: Scope, receive: Receive, send: Send) -> None:
+            await combined_app(
+                scope, skip_unexpected_frames(receive) if scope["type"] == "websocket" else receive, send
+            )
+
+        return app
 
     def accept_subscriptions(self, load_event: Callable[[str], Awaitable[object]]) -> None:
         """`load_event` starts the polling of the event key that it receives."""

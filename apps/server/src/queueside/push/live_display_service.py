@@ -1,0 +1,153 @@
+"""The fan-out of live display states to an event's devices."""
+
+import hashlib
+from datetime import datetime, timedelta
+from functools import partial
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import exists, or_, select, update
+
+from queueside.clock import Clock
+from queueside.database import SessionFactory, unnest_rows
+from queueside.devices.models import Device
+from queueside.events.models import Event
+from queueside.push.call_queue import GatewayCallQueue
+from queueside.push.gateway import PushGateway
+from queueside.push.live_display_lifecycle import (
+    DisplayDevice,
+    DisplayProgress,
+    get_update_token,
+    plan_pushes,
+)
+from queueside.push.live_display_rules import ScheduleIndex, build_content, build_state, index_schedule
+from queueside.push.schemas import LiveDisplayContent, LiveDisplayEvent, LiveDisplayState, PushToken
+from queueside.schedule.schemas import Schedule
+
+# A pass without a new version finds the heartbeats, renewals and new registrations that are due.
+MAX_PASS_INTERVAL = timedelta(seconds=30)
+# Small enough that one batch holds neither the event loop nor its row locks for long.
+BATCH_SIZE = 500
+PROGRESS_COLUMNS = [getattr(Device, name) for name in DisplayProgress._fields]
+EMPTY_CONTENT = LiveDisplayContent(match=None, teams=[], more_team_count=0)
+
+
+class RunningDisplay(NamedTuple):
+    event_key: str
+    token: PushToken
+
+
+def find_running_display(device: Device | None) -> RunningDisplay | None:
+    if device is None or not device.is_display_enabled:
+        return None
+    progress = DisplayProgress(*(getattr(device, name) for name in DisplayProgress._fields))
+    token_value = get_update_token(
+        DisplayDevice(device.platform, device.push_token, device.push_to_start_token, progress)
+    )
+    if token_value is None:
+        return None
+    token = PushToken(platform=device.platform, value=token_value, apns_environment=device.apns_environment)
+    return RunningDisplay(device.event_key, token)
+
+
+class LiveDisplayService:
+    def __init__(
+        self, gateway: PushGateway, call_queue: GatewayCallQueue, sessions: SessionFactory, clock: Clock
+    ) -> None:
+        self._gateway = gateway
+        self._call_queue = call_queue
+        self._sessions = sessions
+        self._clock = clock
+
+    async def update_due_events(self) -> None:
+        while claimed_event := await self._claim_due_event():
+            schedule, data_as_of = claimed_event
+            index = index_schedule(schedule, self._clock())
+            first_id: UUID | None = UUID(int=0)
+            while first_id:
+                first_id = await self._update_batch(schedule.event_key, index, data_as_of, first_id)
+
+    def end_display(self, display: RunningDisplay) -> None:
+        self._submit(
+            display.token, build_state(LiveDisplayEvent.END, display.event_key, EMPTY_CONTENT, self._clock())
+        )
+
+    def _submit(self, token: PushToken, state: LiveDisplayState) -> None:
+        call = partial(self._gateway.update_live_activity, token, state)
+        self._call_queue.submit(f"display:{token.value}", token.value, call)
+
+    async def _claim_due_event(self) -> tuple[Schedule, datetime] | None:
+        now = self._clock()
+        due_key = (
+            select(Event.key)
+            .where(
+                Event.version.is_not(None),
+                or_(
+                    Event.display_version.is_distinct_from(Event.version),
+                    Event.display_pass_at <= now - MAX_PASS_INTERVAL,
+                ),
+                exists().where(Device.event_key == Event.key, Device.is_display_enabled),
+            )
+            .order_by(Event.display_pass_at.nulls_first())
+            .limit(1)
+            .with_for_update(key_share=True, skip_locked=True)
+        )
+        claim = update(Event).where(Event.key == due_key.scalar_subquery())
+        claim = claim.values(display_version=Event.version, display_pass_at=now)
+        async with self._sessions.begin() as session:
+            row = (await session.execute(claim.returning(Event.schedule_json, Event.data_as_of))).first()
+        return (Schedule.model_validate_json(row.schedule_json), row.data_as_of) if row else None
+
+    async def _update_batch(
+        self, event_key: str, index: ScheduleIndex, data_as_of: datetime, first_id: UUID
+    ) -> UUID | None:
+        """Update the devices from `first_id` on, and return the first id of the next batch, if any.
+
+        Progress is committed before the pushes are sent, so that no activity is started twice. A crash in
+        between loses one update, which the next change or heartbeat replaces.
+        """
+        now = self._clock()
+        query = (
+            select(
+                Device.id,
+                Device.followed,
+                Device.primary_team,
+                Device.apns_environment,
+                Device.platform,
+                Device.push_token,
+                Device.push_to_start_token,
+                *PROGRESS_COLUMNS,
+            )
+            .where(Device.event_key == event_key, Device.is_display_enabled, Device.id >= first_id)
+            .order_by(Device.id)
+            .limit(BATCH_SIZE + 1)
+            .with_for_update(key_share=True)
+        )
+        states: list[tuple[PushToken, LiveDisplayState]] = []
+        progress_rows = []
+        async with self._sessions.begin() as session:
+            rows = (await session.execute(query)).all()
+            for device_id, followed, primary_team, apns_environment, *columns in rows[:BATCH_SIZE]:
+                platform, push_token, push_to_start_token, *progress_values = columns
+                device = DisplayDevice(
+                    platform, push_token, push_to_start_token, DisplayProgress(*progress_values)
+                )
+                content = build_content(index, followed, primary_team)
+                pushes, progress = plan_pushes(device, index.phase, hash_content(content), data_as_of, now)
+                if progress != device.progress:
+                    progress_rows.append((device_id, *progress))
+                for event, token_value in pushes:
+                    token = PushToken(platform=platform, value=token_value, apns_environment=apns_environment)
+                    states.append((token, build_state(event, event_key, content, data_as_of)))
+            if progress_rows:
+                values = unnest_rows([Device.id, *PROGRESS_COLUMNS], progress_rows)
+                new_values = {name: values.c[name] for name in DisplayProgress._fields}
+                await session.execute(update(Device).where(Device.id == values.c.id).values(new_values))
+
+        for token, state in states:
+            self._submit(token, state)
+        return rows[BATCH_SIZE].id if len(rows) > BATCH_SIZE else None
+
+
+def hash_content(content: LiveDisplayContent) -> bytes:
+    return hashlib.blake2b(content.model_dump_json().encode(), digest_size=8).digest()
