@@ -12,9 +12,9 @@ import type {
   TeamList
 } from "./types";
 
-const instantSchema = z.iso.datetime({ offset: true });
+export const instantSchema = z.iso.datetime({ offset: true });
 const allianceSchema = z.array(z.int().nullable());
-const statusSchema = z.enum([
+export const statusSchema = z.enum([
   "scheduled",
   "queuingSoon",
   "nowQueuing",
