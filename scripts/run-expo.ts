@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 
-const EXPO_CLI_PATH = require.resolve("expo/bin/cli");
+import { EXPO_CLI_PATH } from "./paths";
 
 /**
  * Runs the Expo CLI in `projectDirectory`, offline and without `.env` files. Throws with the CLI's

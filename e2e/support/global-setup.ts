@@ -5,13 +5,11 @@ import path from "node:path";
 
 import sirv from "sirv";
 
-import { MOBILE_DIRECTORY } from "../../scripts/paths";
+import { DEV_PROJECT_DIRECTORY } from "../../scripts/paths";
 import { runExpo } from "../../scripts/run-expo";
 import { startApiServer } from "./api-server";
 import { createNexusStandIn } from "./nexus/stand-in";
 import { setServiceUrl } from "./service-urls";
-
-const DEV_PROJECT_DIRECTORY = path.join(MOBILE_DIRECTORY, "dev");
 
 /** Listens on a free loopback port, without keeping the process alive, and returns the URL. */
 async function listenOnFreePort(server: Server): Promise<string> {

@@ -47,15 +47,23 @@ describe("the iOS project", () => {
     assertContains(INFO_PLIST, "<key>CFBundleURLSchemes</key><array><string>queueside</string>");
   });
 
+  test("opens the link in Metro's QR code", () => {
+    assertContains(INFO_PLIST, "<string>exp+queueside</string>");
+  });
+
   test("supports tablets in any orientation", () => {
     assertContains(XCODE_PROJECT, 'TARGETED_DEVICE_FAMILY = "1,2";');
     assertContains(INFO_PLIST, "<key>UIRequiresFullScreen</key><false/>");
     assertContains(INFO_PLIST, "UIInterfaceOrientationLandscapeLeft");
   });
 
-  test("asks for the camera alone and gives the reason", () => {
-    assert.deepEqual(readOutput(INFO_PLIST).match(/NS\w+UsageDescription/g), ["NSCameraUsageDescription"]);
+  test("asks for the camera with a reason, and for the local network in a debug build only", () => {
+    assert.deepEqual(readOutput(INFO_PLIST).match(/NS\w+UsageDescription/g), [
+      "NSCameraUsageDescription",
+      "NSLocalNetworkUsageDescription"
+    ]);
     assertContains(INFO_PLIST, "Queueside uses the camera to scan");
+    assertContains(XCODE_PROJECT, "Strip Local Network Keys for Release");
   });
 
   test("declares no background mode", () => {
