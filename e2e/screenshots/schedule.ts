@@ -11,7 +11,12 @@ async function waitForText(page: Page, text: string | RegExp) {
 const PANEL_STATES = [
   { name: "schedule", currentMatch: "Qualification 17", text: "Queue in" },
   { name: "schedule-called", currentMatch: "Qualification 18", text: /Queue now/ },
-  { name: "schedule-on-field", currentMatch: "Qualification 20", minutesUntilStart: -1, text: "On the field" },
+  {
+    name: "schedule-on-field",
+    currentMatch: "Qualification 20",
+    minutesUntilStart: -1,
+    text: "On the field"
+  },
   { name: "schedule-lunch", currentMatch: "Qualification 28", minutesUntilStart: -6, text: "In progress" },
   { name: "schedule-tomorrow", currentMatch: "Qualification 46", text: /Queue tomorrow/ },
   { name: "schedule-waiting", currentMatch: "Qualification 60", text: "Waiting for playoffs" },

@@ -8,8 +8,8 @@ test("first launch", async ({ captureScreenshots, event, openApp, page }) => {
   await page.getByRole("searchbox").fill("no such event");
   await captureScreenshots("events-no-match");
 
-  await page.getByRole("searchbox").fill(event.key);
-  await page.getByRole("button", { name: event.key }).first().click();
+  await page.getByRole("searchbox").fill(`${event.name} ${event.key}`);
+  await page.getByRole("button", { name: new RegExp(`${event.key}$`) }).click();
   await expect(page.getByRole("button", { name: "Team 1234" })).toBeVisible();
   await captureScreenshots("my-team");
 });

@@ -108,7 +108,7 @@ export function EventPickerScreen(): ReactNode {
           <View style={styles.demoRow}>
             <EventCard
               name="Demo event"
-              detail="Try everything, no connection needed"
+              detail="Works without a connection"
               icon={FlaskConical}
               isCurrent={activeEvent?.isDemo === true}
               onPress={chooseDemo}

@@ -24,7 +24,7 @@ function openMatch(id: string): void {
 }
 
 function SchedulePanes(): ReactNode {
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const items = useScheduleItems();
   const summary = useQueueSummary();
   const [selectedId, setSelectedId] = useState<string>();
@@ -34,21 +34,28 @@ function SchedulePanes(): ReactNode {
     defaultMatch ??
     items.findLast((item) => item.kind === "match");
 
+  const panel = (
+    <>
+      <QueuePanel />
+      <AlertInvitation />
+    </>
+  );
+
+  // A phone in landscape has no height for the panel above the list, so the panel takes the second pane.
+  const isPanelBeside = isWide && isShort;
+  const showsDetail = isWide && !isShort;
   return (
     <TwoPanes
       primary={
         <ScheduleList
-          header={
-            <>
-              <QueuePanel />
-              <AlertInvitation />
-            </>
-          }
-          selectedMatchId={isWide ? paneMatch?.id : undefined}
-          onMatchPress={isWide ? setSelectedId : openMatch}
+          header={!isPanelBeside && panel}
+          selectedMatchId={showsDetail ? paneMatch?.id : undefined}
+          onMatchPress={showsDetail ? setSelectedId : openMatch}
         />
       }
-      secondary={<ScrollContent>{paneMatch && <MatchPane match={paneMatch} />}</ScrollContent>}
+      secondary={
+        <ScrollContent>{isPanelBeside ? panel : paneMatch && <MatchPane match={paneMatch} />}</ScrollContent>
+      }
     />
   );
 }

@@ -14,7 +14,7 @@ export const FONT = {
 } as const;
 
 export const TYPOGRAPHY = {
-  display: { fontFamily: FONT.bold, fontSize: 54, lineHeight: 62, letterSpacing: -1.5 },
+  display: { fontFamily: FONT.bold, fontSize: 48, lineHeight: 54, letterSpacing: -1.5 },
   headline: { fontFamily: FONT.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.5 },
   title: { fontFamily: FONT.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
   section: { fontFamily: FONT.bold, fontSize: 18, lineHeight: 24 },

@@ -31,7 +31,12 @@ export function AllianceCard({
         <Fragment key={index}>
           <Divider />
           <View style={styles.station}>
-            <AppText variant="detail" color="textSecondary" aria-label={`Station ${index + 1}`}>
+            <AppText
+              variant="detail"
+              color="textSecondary"
+              aria-label={`Station ${index + 1}`}
+              style={styles.stationNumber}
+            >
               {index + 1}
             </AppText>
             {teamNumber === null ? (
@@ -50,5 +55,6 @@ const styles = StyleSheet.create({
   card: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
   heading: { paddingVertical: SPACING.md },
   undecided: { paddingBottom: SPACING.lg },
+  stationNumber: { fontVariant: ["tabular-nums"] },
   station: { flexDirection: "row", alignItems: "center", gap: SPACING.md, minHeight: TOUCH_TARGET.primary }
 });

@@ -5,22 +5,33 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { IconButton } from "@/components/common/IconButton";
+import { Touchable } from "@/components/common/Touchable";
 import { FollowButton } from "@/components/teams/FollowButton";
+import { useOpenTeamCard, useTeamCard } from "@/hooks/cards/useTeamCard";
 import { useTeamList } from "@/hooks/events/useEventData";
 import { SPACING } from "@/theme/tokens";
+import { summarizeCard } from "@/utilities/cards/cardText";
+import { joinDetails } from "@/utilities/text";
 
 export function MatchTeam({ teamNumber }: { teamNumber: number }): ReactNode {
   const pitAddress = useTeamList().data?.teams.find((team) => team.number === teamNumber)?.pitAddress;
+  const card = useTeamCard(teamNumber);
+  const openTeamCard = useOpenTeamCard();
+  const cardText = card ? summarizeCard(card) || "Has a card" : "No card yet";
+  const details = joinDetails([pitAddress && `Pit ${pitAddress}`, cardText]);
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <Touchable
+        aria-label={`Team ${teamNumber}, ${details}`}
+        accessibilityHint="Opens the robot card"
+        onPress={() => openTeamCard(teamNumber)}
+        style={styles.texts}
+      >
         <AppText variant="section">{teamNumber}</AppText>
-        {pitAddress && (
-          <AppText variant="detail" color="textSecondary">
-            Pit {pitAddress}
-          </AppText>
-        )}
-      </View>
+        <AppText variant="detail" color="textSecondary">
+          {details}
+        </AppText>
+      </Touchable>
       <IconButton
         icon={MapPin}
         variant="plain"

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
+import { useLayout } from "@/layout/useLayout";
 import { createThemedStyles } from "@/theme/theme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 import { type Alliance, ALLIANCE_NAMES, STATION_COUNT } from "@/utilities/schedule/matches";
@@ -14,10 +15,11 @@ interface AllianceStripProps {
   teamColors: TeamColorMap;
 }
 
-const CELL_MIN_WIDTH = 50;
+const CELL_MIN_WIDTH = 46;
 
 export function AllianceStrip({ alliance, teams, teamColors }: AllianceStripProps): ReactNode {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const textColor = `${alliance}Text` as const;
   const cellCount = teams.length === 0 ? 0 : Math.max(teams.length, STATION_COUNT);
   return (
@@ -35,7 +37,11 @@ export function AllianceStrip({ alliance, teams, teamColors }: AllianceStripProp
         const highlight = team === null ? undefined : teamColors.get(team);
         return (
           <View key={index} style={[styles.cell, { backgroundColor: highlight }]}>
-            <AppText variant="label" color={highlight ? "onBrightFill" : textColor} style={styles.number}>
+            <AppText
+              variant="label"
+              color={highlight ? "onBrightFill" : textColor}
+              style={[styles.number, isNarrow && styles.narrowNumber]}
+            >
               {team ?? "–"}
             </AppText>
           </View>
@@ -49,7 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
   strip: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", borderRadius: RADIUS.sm },
   red: { backgroundColor: colors.redTint },
   blue: { backgroundColor: colors.blueTint },
-  initial: { width: SPACING.xl, textAlign: "center" },
+  initial: { minWidth: SPACING.lg, paddingLeft: SPACING.xs, textAlign: "center" },
   undecided: {
     flexGrow: 1,
     minWidth: STATION_COUNT * CELL_MIN_WIDTH,
@@ -63,5 +69,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sm
   },
-  number: { fontSize: 14, fontVariant: ["tabular-nums"] }
+  number: { fontSize: 14, fontVariant: ["tabular-nums"] },
+  narrowNumber: { fontSize: 13 }
 }));

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
+import { useLayout } from "@/layout/useLayout";
 import { createThemedStyles } from "@/theme/theme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 import { ALLIANCE_NAMES, type Assignment } from "@/utilities/schedule/matches";
@@ -11,10 +12,11 @@ import { formatList, joinDetails } from "@/utilities/text";
 
 export function BumperBadge({ assignment }: { assignment: Assignment }): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const { alliance, station, partners } = assignment;
   const bumpers = `${ALLIANCE_NAMES[alliance]} bumpers`;
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isLargeText && styles.stackedColumn]}>
       <View
         accessible
         aria-label={station ? `${bumpers}, station ${station}` : bumpers}
@@ -35,16 +37,16 @@ export function BumperBadge({ assignment }: { assignment: Assignment }): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  column: { maxWidth: "100%", gap: SPACING.xs },
+  column: { flexGrow: 1, flexBasis: 150, alignItems: "flex-end", gap: SPACING.xs },
+  stackedColumn: { flexBasis: "100%", alignItems: "flex-start" },
   badge: {
-    alignSelf: "flex-start",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.xs,
     padding: SPACING.sm,
     borderRadius: RADIUS.md
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, fontSize: 14 },
   red: { backgroundColor: colors.redFill },
   blue: { backgroundColor: colors.blueFill }
 }));

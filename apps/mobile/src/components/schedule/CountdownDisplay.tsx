@@ -4,36 +4,44 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { useConnectionState } from "@/hooks/events/useConnection";
 import { useEventTime } from "@/hooks/time/useClockTime";
+import { useLayout } from "@/layout/useLayout";
 import { useTimeFormatter } from "@/stores/deviceStore";
 import { SPACING } from "@/theme/tokens";
 import { getCountdown } from "@/utilities/schedule/countdown";
 import { getCountdownText } from "@/utilities/schedule/countdownText";
-import type { MatchSummary } from "@/utilities/schedule/queueSummary";
+import { type MatchSummary, mustQueue } from "@/utilities/schedule/queueSummary";
 import { splitCountdown } from "@/utilities/time/duration";
 
 export function CountdownDisplay({ summary }: { summary: MatchSummary }): ReactNode {
   const nowMs = useEventTime();
   const formatter = useTimeFormatter();
+  const { isNarrow } = useLayout();
   const isLive = useConnectionState() === "live";
   const countdown = getCountdown(summary, nowMs, formatter);
   const { caption, value, spokenValue } = getCountdownText(summary, countdown, { nowMs, formatter, isLive });
 
   return (
     <View accessible role="timer" aria-label={`${caption} ${spokenValue}`}>
-      <AppText color="textSecondary">{caption}</AppText>
+      <AppText variant="detailStrong" color={mustQueue(summary) ? "warningText" : "textSecondary"}>
+        {caption}
+      </AppText>
       {countdown.state === "running" ? (
-        <AppText variant="display" color="accentText" style={styles.digits}>
+        <AppText
+          variant="display"
+          color="accentText"
+          style={[styles.digits, isNarrow && styles.narrowDigits]}
+        >
           {splitCountdown(countdown.remainingMs).map((part, index) => (
             <Fragment key={part.unit}>
               {part.value}
-              <AppText variant="title" color="accentText" style={styles.unit}>
+              <AppText variant="section" color="accentText" maxFontSizeMultiplier={1.2} style={styles.unit}>
                 {index === 0 ? `${part.unit} ` : part.unit}
               </AppText>
             </Fragment>
           ))}
         </AppText>
       ) : (
-        <AppText variant="headline" color="accentText" style={styles.words}>
+        <AppText variant="title" color="accentText" style={[styles.words, isNarrow && styles.narrowWords]}>
           {value}
         </AppText>
       )}
@@ -45,5 +53,7 @@ const styles = StyleSheet.create({
   digits: { fontVariant: ["tabular-nums"] },
   // A nested text's line height would apply to the whole line on iOS.
   unit: { lineHeight: undefined },
-  words: { paddingVertical: SPACING.xs }
+  words: { paddingVertical: SPACING.md },
+  narrowDigits: { fontSize: 42 },
+  narrowWords: { fontSize: 22 }
 });

@@ -6,10 +6,12 @@ import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { Divider } from "@/components/common/Divider";
 import { useEventTime } from "@/hooks/time/useClockTime";
+import { useLayout } from "@/layout/useLayout";
 import { useTimeFormatter } from "@/stores/deviceStore";
+import { useColors } from "@/theme/theme";
 import { SPACING } from "@/theme/tokens";
 import { getAssignment, isCalled, STATUS_LABELS } from "@/utilities/schedule/matches";
-import type { MatchSummary } from "@/utilities/schedule/queueSummary";
+import { type MatchSummary, mustQueue } from "@/utilities/schedule/queueSummary";
 import { joinDetails } from "@/utilities/text";
 import { MINUTE_MS } from "@/utilities/time/duration";
 
@@ -18,6 +20,8 @@ import { CountdownDisplay } from "./CountdownDisplay";
 import { StatusChip } from "./StatusChip";
 
 export function MatchPanel({ summary }: { summary: MatchSummary }): ReactNode {
+  const colors = useColors();
+  const { isNarrow } = useLayout();
   const formatter = useTimeFormatter();
   const nowMs = useEventTime(MINUTE_MS);
   const { match, laterMatch, teamNumber } = summary;
@@ -33,10 +37,15 @@ export function MatchPanel({ summary }: { summary: MatchSummary }): ReactNode {
   }
 
   return (
-    <Card testID="queue-panel" padding="large" style={styles.panel}>
+    <Card
+      testID="queue-panel"
+      padding="large"
+      isEmphasized={mustQueue(summary)}
+      style={[styles.panel, mustQueue(summary) && { borderColor: colors.warningText }]}
+    >
       <View style={styles.row}>
         <AppText variant="overline" color="textSecondary" role="heading">
-          {joinDetails([teamNumber?.toString(), match.label])}
+          {joinDetails([teamNumber?.toString(), isNarrow ? match.shortLabel : match.label])}
         </AppText>
         <StatusChip status={match.status} />
       </View>

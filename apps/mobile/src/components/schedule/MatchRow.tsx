@@ -6,10 +6,11 @@ import type { ScheduleItem } from "@/api/types";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
+import { useLayout } from "@/layout/useLayout";
 import { useTimeFormatter } from "@/stores/deviceStore";
 import { useColors } from "@/theme/theme";
 import { SPACING } from "@/theme/tokens";
-import { ALLIANCES, getAllianceTeams } from "@/utilities/schedule/matches";
+import { ALLIANCES, getAllianceTeams, STATION_COUNT } from "@/utilities/schedule/matches";
 import { describeMatch, formatMatchTimes } from "@/utilities/schedule/matchText";
 import { hasFollowedTeam } from "@/utilities/schedule/scheduleRows";
 import type { TeamColorMap } from "@/utilities/teams/following";
@@ -32,6 +33,8 @@ export const MatchRow = memo(function MatchRow({
 }: MatchRowProps): ReactNode {
   const colors = useColors();
   const formatter = useTimeFormatter();
+  const { isLargeText } = useLayout();
+  const isStacked = isLargeText || Math.max(match.redTeams.length, match.blueTeams.length) > STATION_COUNT;
   const isFollowed = hasFollowedTeam(match, teamColors);
   return (
     <Card
@@ -41,7 +44,7 @@ export const MatchRow = memo(function MatchRow({
       accessibilityLabel={describeMatch(match, teamColors, formatter)}
       style={styles.row}
     >
-      <View style={styles.summary}>
+      <View style={[styles.summary, isStacked && styles.stackedSummary]}>
         <View style={styles.title}>
           <AppText variant="action" style={styles.label}>
             {match.shortLabel}
@@ -72,11 +75,24 @@ export const MatchRow = memo(function MatchRow({
 });
 
 const styles = StyleSheet.create({
-  // The alliances move below the summary when a fourth team or large text leaves no room beside it.
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
-  summary: { flexGrow: 3, flexBasis: 120, alignItems: "flex-start", gap: SPACING.xxs },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.xs,
+    rowGap: SPACING.sm
+  },
+  summary: { flexGrow: 1, flexBasis: 144, alignItems: "flex-start", gap: SPACING.xxs },
+  // A fourth team or large text needs the row's whole width, so the summary goes above the alliances.
+  stackedSummary: {
+    flexBasis: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between"
+  },
   title: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   label: { flexShrink: 1 },
   times: { fontSize: 12, letterSpacing: -0.2 },
-  alliances: { flexGrow: 1, maxWidth: "100%", gap: SPACING.xs }
+  alliances: { flexGrow: 3, maxWidth: "100%", gap: SPACING.xs }
 });

@@ -1,16 +1,23 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { patchCachedBody } from "@/api/cachedResource";
+import { type CachedResource, patchCachedBody } from "@/api/cachedResource";
 import { useActiveEvent, useEventResources } from "@/providers/ActiveEventProvider";
 import { useHasNetwork, useIsForeground } from "@/stores/deviceStore";
 import { addAnnouncement, applyStatusMessage } from "@/utilities/schedule/schedulePatches";
 import { MINUTE_MS, SECOND_MS } from "@/utilities/time/duration";
 
-import { usePolling, useRefresh } from "./useResource";
+import { usePolling, useRefresh, useResourceBody } from "./useResource";
 
 export const POLL_INTERVAL_MS = 15 * SECOND_MS;
 const PIT_DATA_POLL_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** Polls more often until the device has a copy, since the signal may not last. The demo's clock runs fast. */
+function usePitDataPolling<Body>(resource: CachedResource<Body> | undefined): void {
+  const hasCopy = useResourceBody(resource).data !== undefined;
+  const serverIntervalMs = hasCopy ? PIT_DATA_POLL_INTERVAL_MS : MINUTE_MS;
+  usePolling(resource, useActiveEvent()?.isDemo ? POLL_INTERVAL_MS : serverIntervalMs);
+}
 
 function useScheduleSubscription(): void {
   const client = useQueryClient();
@@ -36,7 +43,7 @@ function useScheduleSubscription(): void {
 export function useEventSync(): void {
   const resources = useEventResources();
   usePolling(resources?.schedule, POLL_INTERVAL_MS);
-  usePolling(resources?.teams, PIT_DATA_POLL_INTERVAL_MS);
-  usePolling(resources?.pitMap, PIT_DATA_POLL_INTERVAL_MS);
+  usePitDataPolling(resources?.teams);
+  usePitDataPolling(resources?.pitMap);
   useScheduleSubscription();
 }

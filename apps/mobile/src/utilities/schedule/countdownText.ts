@@ -3,7 +3,7 @@ import type { TimeFormatter } from "@/utilities/time/timeFormatter";
 
 import type { Countdown } from "./countdown";
 import { TIME_UNKNOWN } from "./matchText";
-import type { MatchSummary } from "./queueSummary";
+import { type MatchSummary, mustQueue } from "./queueSummary";
 
 export interface CountdownText {
   caption: string;
@@ -22,8 +22,7 @@ interface TextContext {
 function getAction(summary: MatchSummary, countdown: Countdown, isLive: boolean): string {
   if (!isLive) return `Expected to ${countdown.target}`;
   if (countdown.target === "queue") return "Queue";
-  const mustQueue = summary.teamNumber !== null && summary.match.status === "nowQueuing";
-  return mustQueue ? "Queue now · starts" : "Starts";
+  return mustQueue(summary) ? "Queue now · starts" : "Starts";
 }
 
 export function getCountdownText(

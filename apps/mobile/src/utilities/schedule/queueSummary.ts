@@ -21,6 +21,11 @@ export interface IdleSummary {
 
 export type QueueSummary = MatchSummary | IdleSummary;
 
+/** True while the summary's team is called and is not yet on deck. */
+export function mustQueue({ teamNumber, match }: MatchSummary): boolean {
+  return teamNumber !== null && match.status === "nowQueuing";
+}
+
 const isQualification = (item: ScheduleItem): boolean => item.label.startsWith("Qualification");
 const isPlayoff = (item: ScheduleItem): boolean =>
   item.kind === "match" && /^(Playoff|Final)/.test(item.label);
