@@ -2,6 +2,7 @@ import { buildEvent, expect, getMatchRow, test } from "./support";
 
 const OFFLINE_BAR = /^Offline — data from \d+:\d\d/;
 const APP_POLL_INTERVAL_MS = 15_000;
+const DEMO_STEP_MS = 5000;
 
 test("acceptance 1: after a fresh install, the chosen event's matches show with a recent update time", async ({
   event,
@@ -152,4 +153,25 @@ test("a playoff match lists all four teams of each alliance", async ({ event, op
 
   expect([redTeams.length, blueTeams.length]).toEqual([4, 4]);
   await expect(getMatchRow(page, "Playoff 3")).toContainText(`R${redTeams.join("")}B${blueTeams.join("")}`);
+});
+
+test("acceptance 12: in airplane mode from the first launch, a demo match advances through the statuses", async ({
+  network,
+  page
+}) => {
+  await page.clock.install();
+  await network.enableAirplaneMode();
+  await page.goto("/");
+
+  await page.getByRole("button", { name: "Demo event" }).click();
+
+  const row = getMatchRow(page, "Qualification 10");
+  await expect(row).toContainText("Queuing soon");
+  for (const status of ["Now queuing", "On deck", "On field"]) {
+    await expect(async () => {
+      await page.clock.fastForward(DEMO_STEP_MS);
+      expect(await row.textContent()).toContain(status);
+    }).toPass({ intervals: [200], timeout: 30_000 });
+  }
+  await expect(page.getByText(OFFLINE_BAR)).toBeHidden();
 });
