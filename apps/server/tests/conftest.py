@@ -4,11 +4,12 @@ import pytest
 from sqlalchemy import NullPool, create_engine
 
 from dev.databases import create_temporary_database
+from dev.fake_clock import FakeClock
 from dev.fake_push_gateway import FakePushGateway
 from dev.nexus_stand_in import NexusStandIn
 from queueside.database import Base, build_engine_url
-from tests.support.factories import build_event
-from tests.support.harness import FakeClock, open_server
+from tests.support.factories import START_TIME, build_event
+from tests.support.harness import open_server
 
 
 @pytest.fixture(scope="session")
@@ -27,7 +28,7 @@ def database_url(migrated_database_url):
 
 @pytest.fixture
 def clock():
-    return FakeClock()
+    return FakeClock(START_TIME)
 
 
 @pytest.fixture

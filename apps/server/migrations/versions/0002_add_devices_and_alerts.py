@@ -45,7 +45,7 @@ def upgrade() -> None:
         sa.Column("live_activity_token", sa.Text(), nullable=True),
         sa.Column("live_activity_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("has_display_started", sa.Boolean(), nullable=False),
-        sa.Column("display_content_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("display_content_hash", sa.Text(), nullable=True),
         sa.Column("display_updated_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["event_key"], ["events.key"], name=op.f("fk_devices_event_key")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),

@@ -16,7 +16,7 @@ from queueside.pits.router import create_pits_router
 from queueside.push.gateway import PushGateway
 from queueside.queue_source.nexus_webhook import MAX_WEBHOOK_BODY_BYTES, WEBHOOK_PATH, create_webhook_router
 from queueside.queue_source.protocol import QueueSource
-from queueside.schedule.router import create_schedule_router
+from queueside.schedule.router import create_schedule_router, serve_cached_schedules
 from queueside.services import Services
 from queueside.settings import Settings
 
@@ -28,7 +28,7 @@ def create_app(settings: Settings, queue_source: QueueSource, push_gateway: Push
 
 
 def create_asgi_app(services: Services) -> ASGIApp:
-    return services.sockets.wrap_app(create_http_api(services))
+    return serve_cached_schedules(services.schedules, services.sockets.wrap_app(create_http_api(services)))
 
 
 def create_http_api(services: Services) -> FastAPI:
@@ -47,7 +47,6 @@ def create_http_api(services: Services) -> FastAPI:
         default_max_bytes=MAX_BODY_BYTES,
         max_bytes_by_path={WEBHOOK_PATH: MAX_WEBHOOK_BODY_BYTES},
     )
-    # Routes are matched in order, and the schedule receives nearly all requests.
     api.include_router(create_schedule_router(services.schedules))
     api.include_router(create_pits_router(services.pits))
     api.include_router(create_events_router(services.events))

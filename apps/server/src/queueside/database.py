@@ -1,11 +1,25 @@
 """The PostgreSQL engine and the base class of the ORM models."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from typing import Any, ClassVar
 
 import psycopg
-from sqlalchemy import ARRAY, URL, DateTime, MetaData, TableValuedAlias, Text, exc, func, literal, make_url
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    URL,
+    DateTime,
+    MetaData,
+    TableValuedAlias,
+    Text,
+    cast,
+    column,
+    exc,
+    func,
+    literal,
+    make_url,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
@@ -57,15 +71,17 @@ def describe_database_error(error: BaseException) -> str:
     return str(error).partition("\n")[0]
 
 
-def unnest_rows(
-    columns: Sequence[InstrumentedAttribute[Any]], rows: Sequence[Sequence[object]]
+def bind_rows(
+    columns: Sequence[InstrumentedAttribute[Any]], rows: Iterable[Sequence[object]]
 ) -> TableValuedAlias:
-    """Return `rows` as a table with the names and types of `columns`. `rows` must not be empty.
+    """Return `rows` as a table with the names and types of `columns`, for one statement on thousands of rows.
 
-    Each column is bound as one array, so a statement on thousands of rows takes one round trip.
+    They are bound as one JSON document, because psycopg encodes arrays in Python and several times slower.
     """
-    arrays = [
-        literal(list(values), ARRAY(column.type))
-        for column, values in zip(columns, zip(*rows, strict=True), strict=True)
-    ]
-    return func.unnest(*arrays).table_valued(*(column.key for column in columns)).render_derived()
+    names = [attribute.key for attribute in columns]
+    document = to_json([dict(zip(names, row, strict=True)) for row in rows]).decode()
+    return (
+        func.json_to_recordset(cast(literal(document, Text), JSON))
+        .table_valued(*(column(attribute.key, attribute.type) for attribute in columns))
+        .render_derived(with_types=True)
+    )

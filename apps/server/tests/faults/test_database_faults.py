@@ -1,10 +1,10 @@
 import pytest
-from sqlalchemy import text
+from sqlalchemy import make_url, text
 from sqlalchemy.exc import OperationalError
 
 from dev.server_runners import deliver_webhook, run_server_task, wait_until
+from dev.tcp_proxy import TcpProxy
 from queueside import background_tasks
-from tests.support.database_proxy import DatabaseProxy
 from tests.support.factories import EVENT_KEY, SCHEDULE_PATH, build_registration
 from tests.support.harness import open_server
 from tests.support.socket_client import open_socket
@@ -13,15 +13,17 @@ from tests.support.socket_client import open_socket
 @pytest.fixture
 async def proxy(database_url, monkeypatch):
     monkeypatch.setattr(background_tasks, "next_log_times", {})
-    database_proxy = DatabaseProxy(database_url)
+    target = make_url(database_url)
+    database_proxy = TcpProxy(target.host or "localhost", target.port or 5432)
     await database_proxy.start()
     yield database_proxy
     database_proxy.stop()
 
 
 @pytest.fixture
-async def server(proxy, nexus, gateway, clock):
-    async with open_server(proxy.url, nexus, gateway, clock) as proxied_server:
+async def server(database_url, proxy, nexus, gateway, clock):
+    url = make_url(database_url).set(host="127.0.0.1", port=proxy.port).render_as_string(hide_password=False)
+    async with open_server(url, nexus, gateway, clock) as proxied_server:
         yield proxied_server
 
 

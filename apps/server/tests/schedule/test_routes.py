@@ -6,10 +6,6 @@ from dev.nexus_stand_in import to_epoch_ms
 from tests.support.factories import EVENT_KEY, SCHEDULE_PATH, START_TIME, STATUS_PATH, respond_with
 
 
-def delay_estimate(event, delay_ms):
-    event.get_match("Qualification 40")["times"]["estimatedStartTime"] += delay_ms
-
-
 async def get_version(server):
     return (await server.get_json(SCHEDULE_PATH))["version"]
 
@@ -80,14 +76,17 @@ async def test_body_is_compressed_only_when_the_client_accepts_it(server, accept
     assert (response.headers.get("Content-Encoding"), response.json()["eventKey"]) == (expected, EVENT_KEY)
 
 
-async def test_change_in_estimates_alone_waits_for_a_minute(server, event):
+@pytest.mark.parametrize(
+    ("delay_seconds", "expected_wait_seconds"), [(300, 60), (20, 90)], ids=["jump", "drift"]
+)
+async def test_change_in_estimates_alone_waits(server, event, delay_seconds, expected_wait_seconds):
     first_version = await get_version(server)
-    delay_estimate(event, 90_000)
+    event.get_match("Qualification 40")["times"]["estimatedStartTime"] += delay_seconds * 1000
 
-    await server.advance(seconds=55)
+    await server.advance(seconds=expected_wait_seconds - 5)
     assert await get_version(server) == first_version
     await server.advance(seconds=5)
-    assert await get_version(server) == first_version + 60_000
+    assert await get_version(server) == first_version + expected_wait_seconds * 1000
 
 
 async def test_team_substitution_is_a_new_version_at_once(server, event):

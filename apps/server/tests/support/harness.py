@@ -1,7 +1,6 @@
 """A server whose clock and jobs the test drives, on the real database and the Nexus stand-in."""
 
 from contextlib import aclosing, asynccontextmanager
-from datetime import timedelta
 
 import httpx
 from sqlalchemy import func, select
@@ -13,21 +12,10 @@ from queueside.jobs import list_jobs
 from queueside.queue_source.nexus_client import NexusClient
 from queueside.services import Services
 from queueside.settings import Settings
-from tests.support.factories import SCHEDULE_PATH, START_TIME, build_registration
+from tests.support.factories import SCHEDULE_PATH, build_registration
 
 TASK_TIMEOUT_SECONDS = 20
 POLL_INTERVAL_SECONDS = 5
-
-
-class FakeClock:
-    def __init__(self):
-        self.now = START_TIME
-
-    def __call__(self):
-        return self.now
-
-    def advance(self, **duration):
-        self.now += timedelta(**duration)
 
 
 class ServerHarness:

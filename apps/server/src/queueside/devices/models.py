@@ -32,5 +32,5 @@ class Device(Base):
     live_activity_token: Mapped[str | None]
     live_activity_started_at: Mapped[datetime | None]
     has_display_started: Mapped[bool]
-    display_content_hash: Mapped[bytes | None]
+    display_content_hash: Mapped[str | None]
     display_updated_at: Mapped[datetime | None]

@@ -11,7 +11,7 @@ from sqlalchemy import delete, select, update
 
 from queueside.background_tasks import BackgroundTasks
 from queueside.clock import Clock
-from queueside.database import SessionFactory, unnest_rows
+from queueside.database import SessionFactory, bind_rows
 from queueside.devices.models import Device
 from queueside.push.delivery import (
     CALL_TIMEOUT_SECONDS,
@@ -60,10 +60,10 @@ class AlertDispatcher:
             return
         async with self._sessions.begin() as session:
             if rows := [(alert_id,) for alert_id, retry_at in outcomes.items() if retry_at is None]:
-                finished = unnest_rows([OutboxAlert.id], rows)
+                finished = bind_rows([OutboxAlert.id], rows)
                 await session.execute(delete(OutboxAlert).where(OutboxAlert.id == finished.c.id))
             if retry_rows := [(alert_id, retry_at) for alert_id, retry_at in outcomes.items() if retry_at]:
-                failed = unnest_rows([OutboxAlert.id, OutboxAlert.due_at], retry_rows)
+                failed = bind_rows([OutboxAlert.id, OutboxAlert.due_at], retry_rows)
                 await session.execute(
                     update(OutboxAlert)
                     .where(OutboxAlert.id == failed.c.id)

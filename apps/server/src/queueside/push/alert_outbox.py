@@ -9,7 +9,7 @@ from sqlalchemy import literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from queueside.database import unnest_rows
+from queueside.database import bind_rows
 from queueside.devices.models import Device
 from queueside.push.alert_rules import AlertKey, build_alerts, find_due_keys, select_keys
 from queueside.push.models import NO_TEAM, OutboxAlert, RecordedAlert
@@ -24,11 +24,7 @@ async def queue_alerts(
     if not due_keys:
         return
     device_keys = await select_device_keys(session, current.event_key, due_keys)
-    if not device_keys:
-        return
     new_keys = await record_keys(session, current.event_key, device_keys)
-    if not new_keys:
-        return
 
     @cache
     def build_payloads(keys: tuple[AlertKey, ...]) -> list[str]:
@@ -40,7 +36,7 @@ async def queue_alerts(
         for payload_json in build_payloads(tuple(keys))
     ]
     columns = [OutboxAlert.device_id, OutboxAlert.payload_json]
-    values = select(unnest_rows(columns, rows), literal(now, OutboxAlert.due_at.type))
+    values = select(bind_rows(columns, rows), literal(now, OutboxAlert.due_at.type))
     await session.execute(insert(OutboxAlert).from_select([*columns, OutboxAlert.due_at], values))
 
 
@@ -69,7 +65,7 @@ async def record_keys(
     statement = (
         insert(RecordedAlert)
         .from_select(
-            [*columns, RecordedAlert.event_key], select(unnest_rows(columns, rows), literal(event_key))
+            [*columns, RecordedAlert.event_key], select(bind_rows(columns, rows), literal(event_key))
         )
         .on_conflict_do_nothing()
         .returning(RecordedAlert.device_id, RecordedAlert.type, RecordedAlert.item_id, RecordedAlert.team)

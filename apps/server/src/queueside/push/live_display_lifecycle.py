@@ -22,7 +22,7 @@ class DisplayProgress(NamedTuple):
     live_activity_token: str | None
     live_activity_started_at: datetime | None
     has_display_started: bool
-    display_content_hash: bytes | None
+    display_content_hash: str | None
     display_updated_at: datetime | None
 
 
@@ -46,7 +46,7 @@ def get_update_token(device: DisplayDevice) -> str | None:
 
 
 def plan_pushes(
-    device: DisplayDevice, phase: LiveDisplayPhase, content_hash: bytes, data_as_of: datetime, now: datetime
+    device: DisplayDevice, phase: LiveDisplayPhase, content_hash: str, data_as_of: datetime, now: datetime
 ) -> tuple[list[DisplayPush], DisplayProgress]:
     """Return the pushes to send, and the device's progress once they are sent."""
     progress = device.progress

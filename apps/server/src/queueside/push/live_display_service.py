@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import exists, or_, select, update
 
 from queueside.clock import Clock
-from queueside.database import SessionFactory, unnest_rows
+from queueside.database import SessionFactory, bind_rows
 from queueside.devices.models import Device
 from queueside.events.models import Event
 from queueside.push.call_queue import GatewayCallQueue
@@ -140,7 +140,7 @@ class LiveDisplayService:
                     token = PushToken(platform=platform, value=token_value, apns_environment=apns_environment)
                     states.append((token, build_state(event, event_key, content, data_as_of)))
             if progress_rows:
-                values = unnest_rows([Device.id, *PROGRESS_COLUMNS], progress_rows)
+                values = bind_rows([Device.id, *PROGRESS_COLUMNS], progress_rows)
                 new_values = {name: values.c[name] for name in DisplayProgress._fields}
                 await session.execute(update(Device).where(Device.id == values.c.id).values(new_values))
 
@@ -149,5 +149,5 @@ class LiveDisplayService:
         return rows[BATCH_SIZE].id if len(rows) > BATCH_SIZE else None
 
 
-def hash_content(content: LiveDisplayContent) -> bytes:
-    return hashlib.blake2b(content.model_dump_json().encode(), digest_size=8).digest()
+def hash_content(content: LiveDisplayContent) -> str:
+    return hashlib.blake2b(content.model_dump_json().encode(), digest_size=8).hexdigest()

@@ -1,8 +1,12 @@
 """The comparison of two schedules of one event."""
 
+from datetime import timedelta
+
 from queueside.schedule.schemas import Announcement, ItemStatus, Schedule, StatusChange
 
-MIN_ESTIMATE_VERSION_INTERVAL_MS = 60_000
+# Each version costs every phone a download, so a change in estimates alone waits for one of these.
+ESTIMATE_JUMP_INTERVAL = timedelta(seconds=60)
+ESTIMATE_DRIFT_INTERVAL = timedelta(seconds=90)
 ESTIMATE_FIELDS = {
     "est_queue_time",
     "est_on_deck_time",
@@ -13,14 +17,24 @@ ESTIMATE_FIELDS = {
 
 
 def is_new_version(stored: Schedule, candidate: Schedule) -> bool:
-    """Estimates drift on every poll and each version costs every phone a download, so they are throttled."""
     if stored.announcements != candidate.announcements:
         return True
     if stored.items == candidate.items:
         return False
-    if candidate.version - stored.version >= MIN_ESTIMATE_VERSION_INTERVAL_MS:
+    if dump_items_without_estimates(stored) != dump_items_without_estimates(candidate):
         return True
-    return dump_items_without_estimates(stored) != dump_items_without_estimates(candidate)
+    interval = ESTIMATE_JUMP_INTERVAL if has_estimate_jump(stored, candidate) else ESTIMATE_DRIFT_INTERVAL
+    return timedelta(milliseconds=candidate.version - stored.version) >= interval
+
+
+def has_estimate_jump(stored: Schedule, candidate: Schedule) -> bool:
+    """While the field waits, estimates drift by the time that passes. A jump is a larger move."""
+    estimate_pairs = (
+        (getattr(old_item, name), getattr(new_item, name))
+        for old_item, new_item in zip(stored.items, candidate.items, strict=True)
+        for name in ESTIMATE_FIELDS
+    )
+    return any(old and new and abs(new - old) >= ESTIMATE_DRIFT_INTERVAL for old, new in estimate_pairs)
 
 
 def dump_items_without_estimates(schedule: Schedule) -> list[dict[str, object]]:

@@ -27,11 +27,16 @@ class ScheduleService:
         self._sessions = sessions
         self._loads: dict[str, asyncio.Task[Snapshot]] = {}
 
+    def read_current_snapshot(self, event_key: str) -> Snapshot | None:
+        """Return the snapshot from memory, unless it is absent or the event's polling has lapsed."""
+        if not self._cache.is_recently_read(event_key):
+            return None
+        self._cache.mark_read(event_key)
+        return self._cache.get_snapshot(event_key)
+
     async def get_snapshot(self, event_key: str) -> Snapshot:
-        """Answer from memory while the event is being read. Otherwise all callers share one load."""
-        snapshot = self._cache.get_snapshot(event_key)
-        if snapshot and self._cache.is_recently_read(event_key):
-            self._cache.mark_read(event_key)
+        """Concurrent callers that find no current snapshot share one load."""
+        if snapshot := self.read_current_snapshot(event_key):
             return snapshot
         if event_key not in self._loads:
             self._loads[event_key] = asyncio.create_task(self._load_snapshot(event_key))

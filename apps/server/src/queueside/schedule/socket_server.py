@@ -1,5 +1,6 @@
 """The Socket.IO server. Each process emits to its own clients, with one room per event."""
 
+import asyncio
 import logging
 import re
 from collections.abc import Awaitable, Callable
@@ -9,12 +10,14 @@ import socketio
 from pydantic import ValidationError
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from queueside.api_model import ApiModel
 from queueside.database import DATABASE_ERRORS
 from queueside.errors import ApiError
 from queueside.schedule.change_rules import find_new_announcements, find_status_changes
 from queueside.schedule.schemas import Schedule, StatusMessage, SubscribeMessage
 
 ROOM_PREFIX = "event:"
+BROADCAST_BATCH_SIZE = 200
 MAX_MESSAGE_BYTES = 16 * 1024
 # Engine.IO's close and pong, or a message that holds Socket.IO's connect, disconnect or event.
 EXPECTED_FRAME_PATTERN = re.compile(r"[13]$|4[012]")
@@ -40,6 +43,8 @@ def skip_unexpected_frames(receive: Receive) -> Receive:
 
 class SocketServer:
     def __init__(self) -> None:
+        # The lock keeps versions in order.
+        self._broadcast_lock = asyncio.Lock()
         self.server = socketio.AsyncServer(
             async_mode="asgi",
             transports=["websocket"],
@@ -82,13 +87,24 @@ class SocketServer:
         self.server.on("subscribe", handle_subscribe)
 
     def has_subscribers(self, event_key: str) -> bool:
-        participants = self.server.manager.get_participants("/", ROOM_PREFIX + event_key)
-        return next(participants, None) is not None
+        return bool(self._list_subscribers(event_key))
 
     async def broadcast_changes(self, previous: Schedule, current: Schedule) -> None:
-        room = ROOM_PREFIX + current.event_key
-        if changes := find_status_changes(previous, current):
-            message = StatusMessage(event_key=current.event_key, version=current.version, changes=changes)
-            await self.server.emit("status", message.model_dump(mode="json"), room=room)
-        for announcement in find_new_announcements(previous, current):
-            await self.server.emit("announcement", announcement.model_dump(mode="json"), room=room)
+        async with self._broadcast_lock:
+            if changes := find_status_changes(previous, current):
+                message = StatusMessage(event_key=current.event_key, version=current.version, changes=changes)
+                await self._emit(current.event_key, "status", message)
+            for announcement in find_new_announcements(previous, current):
+                await self._emit(current.event_key, "announcement", announcement)
+
+    def _list_subscribers(self, event_key: str) -> list[str]:
+        return [
+            session_id for session_id, _ in self.server.manager.get_participants("/", ROOM_PREFIX + event_key)
+        ]
+
+    async def _emit(self, event_key: str, name: str, message: ApiModel) -> None:
+        """Emit in batches, because one emit to thousands of sockets would stall every read until it ends."""
+        payload = message.model_dump(mode="json")
+        session_ids = self._list_subscribers(event_key)
+        for start in range(0, len(session_ids), BROADCAST_BATCH_SIZE):
+            await self.server.emit(name, payload, to=session_ids[start : start + BROADCAST_BATCH_SIZE])
