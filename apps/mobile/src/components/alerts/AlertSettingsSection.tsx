@@ -1,5 +1,15 @@
 import type { ReactNode } from "react";
 
+import { AlertTypesSection } from "./AlertTypesSection";
+import { EarlyReminderSection } from "./EarlyReminderSection";
+import { LiveDisplaySection } from "./LiveDisplaySection";
+
 export function AlertSettingsSection(): ReactNode {
-  return null;
+  return (
+    <>
+      <AlertTypesSection />
+      <LiveDisplaySection />
+      <EarlyReminderSection />
+    </>
+  );
 }
