@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/screens/NotFoundScreen";
+export { CardsScreen as default } from "@/screens/CardsScreen";

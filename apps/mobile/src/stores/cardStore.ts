@@ -2,12 +2,11 @@ import { create } from "zustand";
 
 import { deviceStorage, listStoredKeys } from "@/storage/versionedStorage";
 import {
-  type CardContent,
   type CardMap,
-  type CardSource,
   getCardId,
   type RobotCard,
-  robotCardSchema
+  robotCardSchema,
+  type UnsavedCard
 } from "@/utilities/cards/cardSchema";
 
 const KEY_PREFIX = "card.";
@@ -47,7 +46,7 @@ async function writeCard(card: RobotCard): Promise<RobotCard | undefined> {
 }
 
 /** Stores each card, then publishes the stored ones in one update. Returns false if a write failed. */
-export async function saveCards(cards: (CardContent & { source: CardSource })[]): Promise<boolean> {
+export async function saveCards(cards: UnsavedCard[]): Promise<boolean> {
   const updatedAt = new Date().toISOString();
   const storedCards = await Promise.all(cards.map((card) => writeCard({ ...card, updatedAt })));
   publishCards(storedCards, getCards());

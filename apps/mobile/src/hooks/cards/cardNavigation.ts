@@ -1,10 +1,13 @@
 import { router } from "expo-router";
 
-/** The editor's route parameters: `id` edits a card; without it, the other two start a new one. */
 export interface EditorParams {
+  /** The card to edit. Without it, the editor starts a new one. */
   id?: string;
+  /** A new card's team number. */
   team?: string;
+  /** Saves the card as My card. */
   source?: "own";
+  focus?: "privateNotes";
 }
 
 export function openCard(id: string): void {
@@ -17,4 +20,12 @@ export function openQrCode(id: string): void {
 
 export function openEditor(params: EditorParams = {}): void {
   router.push({ pathname: "/card-editor", params: { ...params } });
+}
+
+export function openScanner(): void {
+  router.push("/scan");
+}
+
+export function returnToCards(): void {
+  router.dismissTo("/cards");
 }

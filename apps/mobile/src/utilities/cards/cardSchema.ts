@@ -14,6 +14,7 @@ export const MEASUREMENTS = {
   topSpeedFtS: { label: "Top speed", unit: "ft/s", max: 30 }
 } as const;
 export type MeasurementField = keyof typeof MEASUREMENTS;
+export const MEASUREMENT_FIELDS = Object.keys(MEASUREMENTS) as MeasurementField[];
 
 /** In characters as a reader counts them: an emoji is one. */
 export const MAX_LENGTH = { robotName: 40, ability: 40, notes: 500, privateNotes: 2000 } as const;
@@ -102,10 +103,34 @@ export const robotCardSchema = cardContentSchema.extend({
 export type RobotCard = z.infer<typeof robotCardSchema>;
 export type CardSource = RobotCard["source"];
 
+/** A card that `saveCards` has yet to date. */
+export type UnsavedCard = Omit<RobotCard, "updatedAt">;
+
 /** Cards by `getCardId`. */
 export type CardMap = ReadonlyMap<string, RobotCard>;
 
 /** A team has one card per season, so the two identify it: "2027-254". */
 export function getCardId({ season, teamNumber }: Pick<CardContent, "season" | "teamNumber">): string {
   return `${season}-${teamNumber}`;
+}
+
+export function createBlankCard(teamNumber: number, season: number): CardContent {
+  return {
+    teamNumber,
+    season,
+    robotName: "",
+    drivetrain: null,
+    widthIn: null,
+    lengthIn: null,
+    heightIn: null,
+    weightLb: null,
+    topSpeedFtS: null,
+    abilities: [],
+    notes: "",
+    privateNotes: ""
+  };
+}
+
+export function findOwnCard(cards: CardMap, season: number): RobotCard | undefined {
+  return [...cards.values()].find((card) => card.source === "own" && card.season === season);
 }

@@ -1,12 +1,15 @@
 import { getSeasonAbilities } from "@/seasons/abilities";
 import { formatCount, joinDetails } from "@/utilities/text";
 
+import type { DecodeProblem } from "./cardPayload";
 import {
   type CardContent,
   type CardSource,
   type Drivetrain,
+  DRIVETRAINS,
   type MeasurementField,
-  MEASUREMENTS
+  MEASUREMENTS,
+  type RobotCard
 } from "./cardSchema";
 
 export const DRIVETRAIN_LABELS: Record<Drivetrain, string> = {
@@ -16,12 +19,28 @@ export const DRIVETRAIN_LABELS: Record<Drivetrain, string> = {
   other: "Other"
 };
 
+export const DRIVETRAIN_OPTIONS = DRIVETRAINS.map((value) => ({ value, label: DRIVETRAIN_LABELS[value] }));
+
 export const SOURCE_LABELS: Record<CardSource, string> = {
   own: "My card",
   scanned: "Scanned",
   manual: "By hand",
   imported: "Imported"
 };
+
+export const DECODE_PROBLEM_TEXTS: Record<DecodeProblem, { title: string; message: string }> = {
+  foreign: { title: "That's not a robot card", message: "Ask the team to show their card in Queueside." },
+  missing: { title: "This link has no card in it", message: "Scan the team's QR code again." },
+  damaged: { title: "This card is damaged", message: "Ask the team to show their QR code again." },
+  newerVersion: { title: "This card is from a newer Queueside", message: "Update the app, then try again." }
+};
+
+export const TRUNCATED_NOTES_MESSAGE =
+  "The notes are too long for the QR code, so it holds only their beginning.";
+
+export function formatCardHeading({ source, teamNumber }: RobotCard): string {
+  return source === "own" ? SOURCE_LABELS.own : `Team ${teamNumber}`;
+}
 
 /** The drivetrain where no "Drivetrain" label is beside it. Empty when it is unknown. */
 export function formatDrivetrain({ drivetrain }: CardContent): string {

@@ -1,0 +1,1 @@
+export { CardQrScreen as default } from "@/screens/CardQrScreen";

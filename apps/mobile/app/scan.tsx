@@ -1,0 +1,1 @@
+export { CardScannerScreen as default } from "@/screens/CardScannerScreen";

@@ -1,0 +1,27 @@
+// A spreadsheet whose list separator is the semicolon also starts a cell after one.
+// Apostrophes before the operator are matched too, so that unescaping restores them exactly.
+const FORMULA_START = /(^|;)(?='*[=+\-@])/g;
+const ESCAPED_FORMULA_START = /(^|;)'(?='*[=+\-@])/g;
+
+const LIST_ITEM = /\s*(?:"((?:[^"]|"")*)"\s*(?=[;,\n]|$)|([^;,\n]+))/g;
+
+/** Prefixes an apostrophe to what a spreadsheet would run as a formula. */
+export function escapeFormulas(cell: string): string {
+  return cell.replace(FORMULA_START, "$1'");
+}
+
+export function unescapeFormulas(cell: string): string {
+  return cell.replace(ESCAPED_FORMULA_START, "$1");
+}
+
+/** Joins with semicolons, and quotes an item that contains a separator or a quotation mark. */
+export function formatListCell(items: string[]): string {
+  return items.map((item) => (/[;,"]/.test(item) ? `"${item.replaceAll('"', '""')}"` : item)).join("; ");
+}
+
+/** Splits at semicolons, commas and line breaks outside quotation marks. */
+export function parseListCell(cell: string): string[] {
+  return [...cell.matchAll(LIST_ITEM)].map(
+    ([, quotedItem, plainItem = ""]) => quotedItem?.replaceAll('""', '"') ?? plainItem
+  );
+}
