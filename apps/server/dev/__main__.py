@@ -1,6 +1,6 @@
 """The dev entry: `python -m dev`. It creates and migrates its database, and hands in the stand-ins."""
 
-from contextlib import AbstractAsyncContextManager
+from contextlib import AbstractAsyncContextManager, nullcontext
 
 import uvloop
 from pydantic import Field
@@ -8,6 +8,7 @@ from starlette.middleware.cors import CORSMiddleware
 
 from dev.databases import create_database_if_missing, migrate_database
 from dev.fake_push_gateway import FakePushGateway
+from dev.fixture_queue_source import FixtureQueueSource
 from queueside.app import create_app
 from queueside.process import configure_logging, load_settings, open_nexus_client, serve_app
 from queueside.queue_source.protocol import QueueSource
@@ -24,7 +25,7 @@ class DevSettings(Settings):
 def open_queue_source(settings: DevSettings) -> AbstractAsyncContextManager[QueueSource]:
     if settings.nexus_api_key:
         return open_nexus_client(settings, settings.nexus_api_key)
-    raise SystemExit("NEXUS_API_KEY: not set")
+    return nullcontext(FixtureQueueSource())
 
 
 async def main() -> None:

@@ -38,7 +38,10 @@ class AnnouncementKind(StrEnum):
 
 
 class ScheduleItem(ApiModel):
-    """A match or a break. Teams are in station order, and null is an empty station."""
+    """A match or a break. Teams are in station order, and null is an empty station.
+
+    `replayOf` is the label of the original match.
+    """
 
     id: str
     event_key: str
