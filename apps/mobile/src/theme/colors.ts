@@ -12,6 +12,7 @@ const DARK_COLORS = {
   accentText: "#adff2f",
   warningFill: "#fbbf24",
   warningText: "#fbbf24",
+  warningBorder: "#fbbf24",
   /** Text on `accentFill`, `warningFill` and every team color. */
   onBrightFill: "#020617",
   infoText: "#67e8f9",
@@ -43,6 +44,7 @@ const LIGHT_COLORS: Colors = {
   accentFill: "#a3e635",
   accentText: "#3f6212",
   warningText: "#92400e",
+  warningBorder: "#d97706",
   infoText: "#155e75",
   successText: "#166534",
   dangerText: "#b91c1c",

@@ -41,7 +41,7 @@ export function MatchPanel({ summary }: { summary: MatchSummary }): ReactNode {
       testID="queue-panel"
       padding="large"
       isEmphasized={mustQueue(summary)}
-      style={[styles.panel, mustQueue(summary) && { borderColor: colors.warningText }]}
+      style={[styles.panel, mustQueue(summary) && { borderColor: colors.warningBorder }]}
     >
       <View style={styles.row}>
         <AppText variant="overline" color="textSecondary" role="heading">
