@@ -9,7 +9,7 @@ from typing import NamedTuple
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from queueside.background_tasks import log_failure
+from queueside.background_tasks import BackgroundTasks, log_failure
 from queueside.push.services import PushServices
 from queueside.retention import delete_expired_data
 from queueside.schedule.snapshot_listener import listen_for_snapshots
@@ -60,26 +60,26 @@ async def run_job(job: Job) -> None:
         await job.run()
 
 
-async def drain_tasks(services: Services) -> None:
-    """Let the running polls and sends finish. The outbox keeps the alerts that were not sent."""
-    if push := services.push:
-        task_sets = [services.poller.tasks, push.alert_dispatcher.tasks, push.call_queue.tasks]
-    else:
-        task_sets = [services.poller.tasks]
-    await asyncio.gather(*(tasks.drain(DRAIN_TIMEOUT_SECONDS) for tasks in task_sets))
-    if push:
-        with log_failure("Alert dispatch"):
-            await push.alert_dispatcher.record_outcomes()
+def list_task_sets(services: Services) -> list[BackgroundTasks]:
+    """Return the sets that hold the tasks that jobs start."""
+    push = services.push
+    return [services.poller.tasks, *([push.alert_dispatcher.tasks, push.call_queue.tasks] if push else [])]
 
 
 @asynccontextmanager
 async def run_background_jobs(services: Services) -> AsyncIterator[None]:
+    # The runs are tracked here because APScheduler's shutdown cancels a running job without waiting.
+    job_runs = BackgroundTasks("Job")
+
+    async def start_job(job: Job) -> None:
+        if job.name not in job_runs:
+            job_runs.start(job.name, run_job(job))
+
     # By default APScheduler drops a run that is more than a second late.
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None, "coalesce": True})
     for job in list_jobs(services):
-        scheduler.add_job(
-            run_job, "interval", [job], seconds=job.interval.total_seconds(), next_run_time=datetime.now(UTC)
-        )
+        seconds = job.interval.total_seconds()
+        scheduler.add_job(start_job, "interval", [job], seconds=seconds, next_run_time=datetime.now(UTC))
     listener = asyncio.create_task(
         listen_for_snapshots(services.settings.database_url, services.snapshot_cache)
     )
@@ -88,8 +88,12 @@ async def run_background_jobs(services: Services) -> AsyncIterator[None]:
         yield
     finally:
         scheduler.pause()
-        await drain_tasks(services)
-        scheduler.shutdown()
         listener.cancel()
         await asyncio.wait([listener])
+        scheduler.shutdown()
+        await job_runs.drain(DRAIN_TIMEOUT_SECONDS)
+        await asyncio.gather(*(tasks.drain(DRAIN_TIMEOUT_SECONDS) for tasks in list_task_sets(services)))
+        if services.push:
+            with log_failure("Alert dispatch"):
+                await services.push.alert_dispatcher.record_outcomes()
         await services.engine.dispose()

@@ -78,6 +78,16 @@ async def test_stale_date_stays_while_the_source_is_down(server, nexus, gateway,
     assert [state.stale_at for state in gateway.states["activity"]] == [add_minutes(15)]
 
 
+async def test_display_ends_when_its_data_is_over_four_hours_old(server, nexus, gateway, register):
+    await register(**ANDROID)
+    nexus.overrides["*"] = respond_with(404)
+
+    await server.advance(hours=4, minutes=1)
+    await server.advance(minutes=1)
+
+    assert list_events(gateway) == ["update", "end"]
+
+
 async def test_second_process_does_not_repeat_an_update(create_server, gateway, register):
     await register()
 

@@ -2,6 +2,7 @@ import pytest
 import websockets
 
 from dev.server_runners import deliver_webhook, run_server_task, wait_until
+from queueside.schedule import socket_server
 from tests.support.factories import EVENT_KEY, SCHEDULE_PATH, STATUS_PATH, build_announcement, build_event
 from tests.support.socket_client import open_socket
 
@@ -50,6 +51,21 @@ async def test_change_stored_by_another_process_is_emitted(url, create_server, e
         await call_match(await create_server(), event)
 
         assert (await socket.receive())[1]["changes"][0]["matchId"] == "qualification-35"
+
+
+async def test_every_batch_of_subscribers_is_reached(server, url, event, monkeypatch):
+    monkeypatch.setattr(socket_server, "BROADCAST_BATCH_SIZE", 2)
+    async with open_socket(url) as first, open_socket(url) as second, open_socket(url) as third:
+        await call_match(server, event)
+
+        assert [(await socket.receive())[0] for socket in (first, second, third)] == ["status"] * 3
+
+
+async def test_oversized_message_closes_the_connection(url):
+    async with open_socket(url) as socket:
+        await socket.client.emit("subscribe", "x" * 17_000)
+
+        await wait_until(lambda: not socket.client.connected)
 
 
 async def test_new_subscription_replaces_the_previous_one(server, url, nexus, event):
@@ -101,10 +117,10 @@ async def test_subscriber_keeps_the_event_polled_without_reads(server, url, nexu
 
 
 async def test_closed_socket_leaves_no_state(server, url):
-    socket_server = server.services.sockets.server
+    socketio_server = server.services.sockets.server
     async with open_socket(url, "2027none"):
         pass
 
-    await wait_until(lambda: not socket_server.eio.sockets)
+    await wait_until(lambda: not socketio_server.eio.sockets)
 
-    assert (socket_server.manager.rooms, socket_server.environ) == ({}, {})
+    assert (socketio_server.manager.rooms, socketio_server.environ) == ({}, {})

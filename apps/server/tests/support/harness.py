@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from dev.nexus_stand_in import API_KEY
 from dev.server_runners import WEBHOOK_TOKEN
 from queueside.app import create_asgi_app
-from queueside.jobs import list_jobs
+from queueside.jobs import list_jobs, list_task_sets
 from queueside.queue_source.nexus_client import NexusClient
 from queueside.services import Services
 from queueside.settings import Settings
@@ -26,16 +26,11 @@ class ServerHarness:
 
     async def run_jobs(self):
         """Run every job once, and wait for the tasks that it starts."""
-        push = self.services.push
-        task_sets = [
-            self.services.poller.tasks,
-            *([push.alert_dispatcher.tasks, push.call_queue.tasks] if push else []),
-        ]
         for job in list_jobs(self.services):
             await job.run()
-            for tasks in task_sets:
+            for tasks in list_task_sets(self.services):
                 await tasks.wait_for_all(TASK_TIMEOUT_SECONDS)
-        if push:
+        if push := self.services.push:
             await push.alert_dispatcher.record_outcomes()
 
     async def advance(self, **duration):
@@ -69,8 +64,6 @@ async def open_server(database_url, nexus, gateway, clock, **setting_values):
         try:
             yield ServerHarness(services)
         finally:
-            await services.poller.tasks.drain(0)
-            if services.push:
-                await services.push.alert_dispatcher.tasks.drain(0)
-                await services.push.call_queue.tasks.drain(0)
+            for tasks in list_task_sets(services):
+                await tasks.drain(0)
             await services.engine.dispose()

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 
 from queueside.devices.schemas import Platform
-from queueside.push.live_display_rules import LiveDisplayPhase
+from queueside.push.live_display_rules import MAX_IDLE_DURATION, LiveDisplayPhase
 from queueside.push.schemas import LiveDisplayEvent
 
 HEARTBEAT_INTERVAL = timedelta(minutes=5)
@@ -56,7 +56,8 @@ def plan_pushes(
 
     update_token = get_update_token(device)
     end_pushes = [DisplayPush(LiveDisplayEvent.END, update_token)] if update_token else []
-    if phase is LiveDisplayPhase.ENDED:
+    # Data this old means that polling has stopped, as it does when an event leaves a final unplayed.
+    if phase is LiveDisplayPhase.ENDED or now - data_as_of > MAX_IDLE_DURATION:
         return end_pushes, DisplayProgress(None, None, False, None, None)
 
     start_token = device.push_to_start_token if device.platform == Platform.IOS else device.push_token

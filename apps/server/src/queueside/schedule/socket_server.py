@@ -58,13 +58,14 @@ class SocketServer:
         )
 
     def wrap_app(self, http_app: ASGIApp) -> ASGIApp:
-        """Return an app that serves `/socket.io/` and passes everything else to `http_app`."""
-        combined_app = socketio.ASGIApp(self.server, http_app)
+        """Return an app that serves WebSocket connections and passes everything else to `http_app`."""
+        socket_app = socketio.ASGIApp(self.server, http_app)
 
         async def app(scope: Scope, receive: Receive, send: Send) -> None:
-            await combined_app(
-                scope, skip_unexpected_frames(receive) if scope["type"] == "websocket" else receive, send
-            )
+            if scope["type"] == "websocket":
+                await socket_app(scope, skip_unexpected_frames(receive), send)
+            else:
+                await http_app(scope, receive, send)
 
         return app
 
