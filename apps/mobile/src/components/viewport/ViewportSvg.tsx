@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, useMemo } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg from "react-native-svg";
@@ -6,7 +6,10 @@ import Svg from "react-native-svg";
 import { useRenderedCamera } from "@/hooks/viewport/useRenderedCamera";
 import type { Viewport } from "@/hooks/viewport/useViewport";
 import { getRenderRegion } from "@/utilities/viewport/renderRegion";
-import { getScale, toViewPoint } from "@/utilities/viewport/viewport";
+import { type Bounds, getScale, toViewPoint } from "@/utilities/viewport/viewport";
+
+/** The rasterized part of the content. A child with many elements can leave out those beyond it. */
+export const RenderRegionContext = createContext<Bounds | null>(null);
 
 interface ViewportSvgProps {
   viewport: Viewport;
@@ -26,7 +29,10 @@ export function ViewportSvg({ viewport, children }: ViewportSvgProps): ReactNode
   const { layout, camera } = viewport;
   const renderedCamera = useRenderedCamera(viewport);
   const renderedScale = getScale(layout, renderedCamera);
-  const region = getRenderRegion(layout, renderedCamera, PixelRatio.get());
+  const region = useMemo(
+    () => getRenderRegion(layout, renderedCamera, PixelRatio.get()),
+    [layout, renderedCamera]
+  );
   // Svg truncates its size to whole points.
   const width = Math.ceil(region.width * renderedScale);
   const height = Math.ceil(region.height * renderedScale);
@@ -49,7 +55,7 @@ export function ViewportSvg({ viewport, children }: ViewportSvgProps): ReactNode
           height={height}
           viewBox={[region.x, region.y, width / renderedScale, height / renderedScale].join(" ")}
         >
-          {children}
+          <RenderRegionContext value={region}>{children}</RenderRegionContext>
         </Svg>
       </View>
     </Animated.View>

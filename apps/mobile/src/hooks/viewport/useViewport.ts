@@ -8,6 +8,7 @@ import {
   type Camera,
   clampCamera,
   getFitCamera,
+  resizeCamera,
   type Size,
   type ViewportLayout
 } from "@/utilities/viewport/viewport";
@@ -28,8 +29,8 @@ export interface Viewport {
 }
 
 /**
- * A camera over `contentBounds`, which must keep its identity between renders. The camera starts fitted and keeps
- * its center when the view is resized. For different bounds, remount the caller with a `key`.
+ * A camera over `contentBounds`, which must keep its identity between renders. The camera starts fitted.
+ * For different bounds, remount the caller with a `key`.
  */
 export function useViewport(contentBounds: Bounds, maxScale: number): Viewport {
   const [viewSize, setViewSize] = useState(UNMEASURED_SIZE);
@@ -46,11 +47,14 @@ export function useViewport(contentBounds: Bounds, maxScale: number): Viewport {
     [camera, layout, isReducedMotion]
   );
 
-  const onLayout = useCallback((event: LayoutChangeEvent) => {
+  function onLayout(event: LayoutChangeEvent): void {
     const { width, height } = event.nativeEvent.layout;
     // A hidden view reports a size of zero.
-    if (width > 0 && height > 0) setViewSize({ width, height });
-  }, []);
+    if (width === 0 || height === 0) return;
+    if (width === viewSize.width && height === viewSize.height) return;
+    camera.set(resizeCamera(layout, camera.get(), { width, height }));
+    setViewSize({ width, height });
+  }
 
   return { layout, isMeasured: viewSize !== UNMEASURED_SIZE, camera, moveCamera, onLayout };
 }

@@ -87,6 +87,14 @@ export function toViewPoint(layout: ViewportLayout, camera: Camera, contentPoint
   };
 }
 
+/** A fitted camera stays fitted in the new `viewSize`. A zoomed one keeps its center and its scale. */
+export function resizeCamera(layout: ViewportLayout, camera: Camera, viewSize: Size): Camera {
+  "worklet";
+  const newLayout = { ...layout, viewSize };
+  const zoom = camera.zoom === 1 ? 1 : getScale(layout, camera) / getFitScale(newLayout);
+  return clampCamera(newLayout, { ...camera, zoom });
+}
+
 /** Moves the content by `translation`, in points. */
 export function panCamera(layout: ViewportLayout, camera: Camera, translation: Point): Camera {
   "worklet";

@@ -4,6 +4,7 @@ import {
   getFitCamera,
   getScale,
   panCamera,
+  resizeCamera,
   toContentPoint,
   toViewPoint,
   zoomCamera
@@ -60,6 +61,18 @@ test("panning stops when the content's corner reaches the view's center", () => 
   const camera = panCamera(LAYOUT, { ...FIT_CAMERA, zoom: FULL_PAN_ZOOM }, { x: 9000, y: 9000 });
 
   expect(toViewPoint(LAYOUT, camera, LAYOUT.contentBounds)).toEqual(VIEW_CENTER);
+});
+
+test("a fitted camera stays fitted when the view is resized", () => {
+  expect(resizeCamera(LAYOUT, FIT_CAMERA, { width: 200, height: 600 })).toEqual(FIT_CAMERA);
+});
+
+test("a zoomed camera keeps its scale when the view is resized", () => {
+  const viewSize = { width: 800, height: 600 };
+
+  const camera = resizeCamera(LAYOUT, ZOOMED_CAMERA, viewSize);
+
+  expect(getScale({ ...LAYOUT, viewSize }, camera)).toBe(getScale(LAYOUT, ZOOMED_CAMERA));
 });
 
 test("the bitmap of a large tablet does not exceed MAX_BITMAP_SIDE_PX", () => {
