@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/screens/NotFoundScreen";
+export { PitMapScreen as default } from "@/screens/PitMapScreen";
