@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = ["lucide-react-native", "@shopify/flash-list", "simplify-js"];
+const ES_MODULE_PACKAGES = ["lucide-react-native", "@shopify/flash-list", "fast-check", "pure-rand"];
 
 // Tests state clock times in UTC.
 process.env.TZ = "UTC";

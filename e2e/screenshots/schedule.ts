@@ -80,7 +80,7 @@ for (const [name, currentMatch, label] of [
   ["match", "Qualification 19", "Qualification 20"],
   ["match-four-teams", "Playoff 3", "Playoff 4"],
   ["match-undecided", "Qualification 60", "Playoff 1"]
-]) {
+] as const) {
   test(name, async ({ captureScreenshots, event, openApp, page }) => {
     await event.update(buildEvent({ currentMatch }));
     await openApp({ primaryTeam: TEAM });
