@@ -17,7 +17,7 @@ const NOTICES: Record<MissingMapReason, { icon: LucideIcon; title: string; messa
   unpublished: {
     icon: MapIcon,
     title: "This event has no pit map yet",
-    message: "The map appears here as soon as the event publishes it, and then stays on this device."
+    message: "The map appears here as soon as the event publishes it."
   },
   failed: {
     icon: CloudAlert,

@@ -1,7 +1,7 @@
 import { type Bounds, type Camera, getScale, type ViewportLayout } from "./viewport";
 
-/** The texture limit of older Android GPUs. A square of this side stays under Android's 100 MB bitmap limit. */
-export const MAX_BITMAP_SIDE_PX = 4096;
+/** Under the 4096 px texture limit of older Android GPUs after rounding, and under Android's 100 MB per bitmap. */
+export const MAX_BITMAP_SIDE_PX = 4000;
 /** What is rendered beyond the view, as a fraction of the view's length, for both sides together. */
 const OVERSCAN = 0.7;
 
