@@ -1,5 +1,2 @@
-import type { BoardServices } from "@/services/board/boardServices";
-
-export function createBoardStandIns(): BoardServices {
-  return {};
-}
+// react-native-svg and expo-image both run in a browser, so the preview uses the device's adapter.
+export { createDeviceBoardServices as createBoardStandIns } from "@/services/board/deviceBoardServices";

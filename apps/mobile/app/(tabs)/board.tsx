@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/screens/NotFoundScreen";
+export { BoardScreen as default } from "@/screens/BoardScreen";

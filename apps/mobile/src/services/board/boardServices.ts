@@ -1,1 +1,9 @@
-export type BoardServices = object;
+import type Svg from "react-native-svg";
+
+import type { Size } from "@/utilities/viewport/viewport";
+
+export interface BoardServices {
+  /** Renders a mounted `svg` at `sizePx`, whatever its size on the screen. */
+  capturePng: (svg: Svg, sizePx: Size) => Promise<Uint8Array>;
+  canDecodeImage: (uri: string) => Promise<boolean>;
+}

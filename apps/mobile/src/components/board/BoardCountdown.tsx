@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/common/AppText";
+import { useConnectionState } from "@/hooks/events/useConnection";
+import { useEventTime } from "@/hooks/time/useClockTime";
+import { useTimeFormatter } from "@/stores/deviceStore";
+import { getCountdown } from "@/utilities/schedule/countdown";
+import { getCountdownText } from "@/utilities/schedule/countdownText";
+import type { MatchSummary } from "@/utilities/schedule/queueSummary";
+import { joinDetails } from "@/utilities/text";
+
+/** The text never wraps, because a taller header would move the field under a stroke in progress. */
+const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.3 };
+
+interface BoardCountdownProps {
+  summary: MatchSummary;
+  openMatchId: string | undefined;
+}
+
+/** Counts down to the user's next match, whichever board is open. */
+export function BoardCountdown({ summary, openMatchId }: BoardCountdownProps): ReactNode {
+  const nowMs = useEventTime();
+  const formatter = useTimeFormatter();
+  const isLive = useConnectionState() === "live";
+  const text = getCountdownText(summary, getCountdown(summary, nowMs, formatter), {
+    nowMs,
+    formatter,
+    isLive
+  });
+  const subject =
+    summary.match.id === openMatchId ? summary.teamNumber?.toString() : summary.match.shortLabel;
+
+  return (
+    <View accessible role="timer" aria-label={`${summary.match.label}, ${text.caption} ${text.spokenValue}`}>
+      <AppText variant="detail" color="textSecondary" {...SINGLE_LINE}>
+        {joinDetails([subject, text.caption])}
+      </AppText>
+      <AppText variant="action" color="accentText" style={styles.digits} {...SINGLE_LINE}>
+        {text.value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ digits: { fontVariant: ["tabular-nums"] } });
