@@ -14,7 +14,7 @@ import { SPACING } from "@/theme/tokens";
 
 function enableCallAlert(): void {
   setAlertPref("calledToQueue", true);
-  showToast("success", "Queue alerts are on", "Settings has more, and the lock screen display.");
+  showToast("success", "Queue alerts are on", "Settings shows whether they work with the app closed.");
 }
 
 /** Shown until the user dismisses it or changes any alert setting. */

@@ -5,11 +5,13 @@ import Flag from "lucide-react-native/icons/flag";
 import Handshake from "lucide-react-native/icons/handshake";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import Send from "lucide-react-native/icons/send";
 import Utensils from "lucide-react-native/icons/utensils";
 import Vibrate from "lucide-react-native/icons/vibrate";
 import type { ReactNode } from "react";
 
 import type { AlertType } from "@/api/devices";
+import { Icon } from "@/components/common/Icon";
 import { ListRow } from "@/components/common/ListRow";
 import { Section } from "@/components/common/Section";
 import { SwitchRow } from "@/components/common/SwitchRow";
@@ -51,7 +53,7 @@ export function AlertTypesSection(): ReactNode {
   const isDenied = useIsPermissionDenied();
   const runWithPermission = useRunWithPermission();
 
-  // The mode comes last, so that its appearance does not move the switch under the user's finger.
+  // The mode comes last, so that its appearance does not move the switch that was just pressed.
   return (
     <Section title="Alerts">
       {isDenied && (
@@ -81,7 +83,7 @@ export function AlertTypesSection(): ReactNode {
       <ListRow
         icon={Vibrate}
         title="Send a test alert"
-        trailing={null}
+        trailing={<Icon icon={Send} color="accentText" />}
         disabled={isDenied}
         onPress={() => runWithPermission(() => void notifications.present(TEST_ALERT))}
       />

@@ -54,7 +54,7 @@ export function DeliveryModeNotice({ hasCallAlert }: { hasCallAlert: boolean }):
       icon={icon}
       tone={mode === "push" ? "success" : "warning"}
       title={title}
-      message={hasReminders ? `${reason} You still get a reminder at each estimated queue time.` : reason}
+      message={hasReminders ? `${reason} You still get reminders at the estimated queue times.` : reason}
     />
   );
 }

@@ -45,7 +45,7 @@ export function EarlyReminderSection(): ReactNode {
       <AppText variant="detail" color="textSecondary">
         {primaryTeam === null
           ? "Mark your own team under Followed teams to get a reminder before it queues."
-          : `Before ${primaryTeam} is expected to queue. It uses the last estimate that the app saw, so it works without a signal.`}
+          : `Before ${primaryTeam} is expected to queue. It follows the last estimate that the app saw, even with no signal.`}
       </AppText>
       {isInexact && (leadMinutes !== null || prefs.calledToQueue) && (
         <Section>
