@@ -14,21 +14,23 @@ import { SPACING } from "@/theme/tokens";
 
 export function SettingsScreen(): ReactNode {
   const { isWide } = useLayout();
-  const columnStyle = [styles.sections, isWide && styles.column];
   return (
     <Screen width={isWide ? "content" : "form"}>
       <ScreenHeader title="Settings" />
       <ScrollContent>
-        <View style={[styles.sections, isWide && styles.columns]}>
-          <View style={columnStyle}>
+        <View style={styles.columns}>
+          <View style={styles.column}>
             <EventSection />
-            <AlertSettingsSection />
-          </View>
-          <View style={columnStyle}>
+            {!isWide && <AlertSettingsSection />}
             <BoardSettingsSection />
             <AppearanceSection />
             <AboutSection />
           </View>
+          {isWide && (
+            <View style={styles.column}>
+              <AlertSettingsSection />
+            </View>
+          )}
         </View>
       </ScrollContent>
     </Screen>
@@ -36,7 +38,6 @@ export function SettingsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACING.xxl },
-  columns: { flexDirection: "row" },
-  column: { flex: 1 }
+  columns: { flexDirection: "row", gap: SPACING.xxl },
+  column: { flex: 1, gap: SPACING.xxl }
 });

@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { type Role, StyleSheet, View } from "react-native";
 
+import { useLayout } from "@/layout/useLayout";
 import { SPACING, TOUCH_TARGET } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
@@ -22,9 +23,10 @@ export interface ListRowProps {
 }
 
 export function ListRow({ title, detail, icon, onPress, trailing, ...props }: ListRowProps): ReactNode {
+  const { isLargeText } = useLayout();
   const content = (
     <>
-      {icon && <Icon icon={icon} color="textSecondary" />}
+      {icon && !isLargeText && <Icon icon={icon} color="textSecondary" />}
       <View style={styles.texts}>
         <AppText variant="label">{title}</AppText>
         {detail && (
