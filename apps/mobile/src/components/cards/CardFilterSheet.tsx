@@ -7,6 +7,7 @@ import { countSelections, listFilterAbilities } from "@/utilities/cards/cardRows
 import { DRIVETRAIN_OPTIONS } from "@/utilities/cards/cardText";
 import { formatCount } from "@/utilities/text";
 
+import { ButtonRow } from "./ButtonRow";
 import { FieldGroup } from "./FieldGroup";
 import { ToggleChips } from "./ToggleChips";
 
@@ -39,7 +40,7 @@ export function CardFilterSheet({ list, isOpen, onClose }: CardFilterSheetProps)
       title="Filter cards"
       onClose={onClose}
       footer={
-        <>
+        <ButtonRow>
           <Button label={`Show ${formatCount(matchCount, "card")}`} onPress={onClose} />
           <Button
             label="Clear filters"
@@ -47,7 +48,7 @@ export function CardFilterSheet({ list, isOpen, onClose }: CardFilterSheetProps)
             disabled={countSelections(filter) === 0}
             onPress={() => setFilter({ ...filter, drivetrains: [], abilities: [] })}
           />
-        </>
+        </ButtonRow>
       }
     >
       <FieldGroup title="Drivetrain">

@@ -54,9 +54,8 @@ const styles = StyleSheet.create({
   firstLine: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
+    alignItems: "flex-start",
     columnGap: SPACING.sm
   },
-  name: { maxWidth: "100%" }
+  name: { flexGrow: 1, flexBasis: "55%" }
 });

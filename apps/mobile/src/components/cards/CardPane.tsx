@@ -2,15 +2,14 @@ import IdCard from "lucide-react-native/icons/id-card";
 import Pencil from "lucide-react-native/icons/pencil";
 import QrCode from "lucide-react-native/icons/qr-code";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { openEditor, openQrCode } from "@/hooks/cards/cardNavigation";
 import { ScrollContent } from "@/layout/ScrollContent";
-import { SPACING } from "@/theme/tokens";
 import { getCardId, type RobotCard } from "@/utilities/cards/cardSchema";
 
+import { ButtonRow } from "./ButtonRow";
 import { SavedCardDetails } from "./SavedCardDetails";
 
 /** The card beside the list, on a wide screen. */
@@ -26,27 +25,10 @@ export function CardPane({ card }: { card: RobotCard | undefined }): ReactNode {
   return (
     <ScrollContent key={id}>
       <SavedCardDetails card={card} />
-      <View style={styles.actions}>
-        <Button
-          label="Show QR code"
-          icon={QrCode}
-          variant="outlined"
-          onPress={() => openQrCode(id)}
-          style={styles.action}
-        />
-        <Button
-          label="Edit"
-          icon={Pencil}
-          variant="outlined"
-          onPress={() => openEditor({ id })}
-          style={styles.action}
-        />
-      </View>
+      <ButtonRow>
+        <Button label="Show QR code" icon={QrCode} variant="outlined" onPress={() => openQrCode(id)} />
+        <Button label="Edit" icon={Pencil} variant="outlined" onPress={() => openEditor({ id })} />
+      </ButtonRow>
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  action: { flexGrow: 1 }
-});

@@ -1,5 +1,6 @@
+import { create as createQrCode } from "qrcode";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
 import { RADIUS, SPACING } from "@/theme/tokens";
@@ -9,12 +10,10 @@ const MODULE_COLOR = "#000000";
 const BACKGROUND_COLOR = "#ffffff";
 
 const QUIET_ZONE_MODULE_COUNT = 4;
-/** In any of the encodings that a link can get, error correction included. */
-const MIN_MODULES_PER_CHARACTER = 7;
 /** A longer link gives up error correction for larger modules. */
 const MAX_MEDIUM_CORRECTION_LENGTH = 550;
 /** Keeps the rounded corners out of the quiet zone. */
-const FRAME_PADDING = SPACING.sm;
+const CORNER_CLEARANCE = SPACING.sm;
 
 interface CardQrCodeProps {
   url: string;
@@ -24,16 +23,24 @@ interface CardQrCodeProps {
 }
 
 export function CardQrCode({ url, label, size }: CardQrCodeProps): ReactNode {
-  const codeSize = size - 2 * FRAME_PADDING;
-  // The library takes the quiet zone in points and does not report its module count.
-  const maxModuleSize = codeSize / Math.sqrt(MIN_MODULES_PER_CHARACTER * url.length);
+  const errorCorrectionLevel = url.length > MAX_MEDIUM_CORRECTION_LENGTH ? "L" : "M";
+  const moduleCount = createQrCode(url, { errorCorrectionLevel }).modules.size;
+  const maxModuleSize = (size - 2 * CORNER_CLEARANCE) / (moduleCount + 2 * QUIET_ZONE_MODULE_COUNT);
+  // A module of a fractional number of pixels is drawn with gray seams, which make a dense code unreadable.
+  const moduleSize = Math.floor(maxModuleSize * PixelRatio.get()) / PixelRatio.get();
+  const codeSize = moduleCount * moduleSize;
+  const padding = Math.floor((size - codeSize) / 2);
   return (
-    <View accessible role="img" aria-label={label} style={styles.frame}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.frame, { width: size, height: size, padding }]}
+    >
       <QRCode
         value={url}
         size={codeSize}
-        quietZone={QUIET_ZONE_MODULE_COUNT * maxModuleSize}
-        ecl={url.length > MAX_MEDIUM_CORRECTION_LENGTH ? "L" : "M"}
+        ecl={errorCorrectionLevel}
         color={MODULE_COLOR}
         backgroundColor={BACKGROUND_COLOR}
       />
@@ -41,6 +48,4 @@ export function CardQrCode({ url, label, size }: CardQrCodeProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { padding: FRAME_PADDING, borderRadius: RADIUS.lg, backgroundColor: BACKGROUND_COLOR }
-});
+const styles = StyleSheet.create({ frame: { borderRadius: RADIUS.lg, backgroundColor: BACKGROUND_COLOR } });

@@ -1,22 +1,24 @@
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
-import { Icon } from "@/components/common/Icon";
 import { SPACING } from "@/theme/tokens";
 import { type CardDifference, describeDifference } from "@/utilities/cards/cardDifferences";
+import { joinDetails } from "@/utilities/text";
 
-function ChangedValue({ text, isAdded }: { text: string; isAdded: boolean }): ReactNode {
-  if (text === "") return null;
+function Difference({ difference }: { difference: CardDifference }): ReactNode {
+  const { label, before, after } = difference;
   return (
-    <View style={styles.value}>
-      <View style={styles.sign}>
-        <Icon icon={isAdded ? Plus : Minus} size="sm" color={isAdded ? "accentText" : "textSecondary"} />
-      </View>
-      <AppText color={isAdded ? "text" : "textSecondary"} style={[styles.text, !isAdded && styles.removed]}>
-        {text}
+    <View accessible aria-label={describeDifference(difference)}>
+      <AppText variant="caption" color="textSecondary">
+        {joinDetails([label, before === "" && "added", after === "" && "removed"])}
+      </AppText>
+      <AppText>
+        <AppText color="textSecondary" style={styles.removed}>
+          {before}
+        </AppText>
+        {before !== "" && after !== "" && <AppText color="accentText"> → </AppText>}
+        {after}
       </AppText>
     </View>
   );
@@ -26,15 +28,7 @@ export function DifferenceList({ differences }: { differences: CardDifference[] 
   return (
     <View style={styles.list}>
       {differences.map((difference) => (
-        <View key={difference.label} accessible aria-label={describeDifference(difference)}>
-          <AppText variant="caption" color="textSecondary">
-            {difference.label}
-          </AppText>
-          <View style={styles.values}>
-            <ChangedValue text={difference.before} isAdded={false} />
-            <ChangedValue text={difference.after} isAdded />
-          </View>
-        </View>
+        <Difference key={describeDifference(difference)} difference={difference} />
       ))}
     </View>
   );
@@ -42,9 +36,5 @@ export function DifferenceList({ differences }: { differences: CardDifference[] 
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md },
-  values: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.lg, paddingTop: SPACING.xxs },
-  value: { flexDirection: "row", gap: SPACING.xs, maxWidth: "100%" },
-  sign: { paddingTop: SPACING.xs },
-  text: { flexShrink: 1 },
   removed: { textDecorationLine: "line-through" }
 });

@@ -29,7 +29,7 @@ export function QrCodeDisplay({ card, link }: { card: CardContent; link: CardLin
       <View style={[styles.texts, isShort ? styles.textsBeside : { width: size }]}>
         <CardTitle card={card} caption={`${card.season} robot`} />
         <AppText color="textSecondary">
-          Scan it in Queueside, with no signal. Any other camera opens the card on the web.
+          Queueside scans this even with no signal. Any other camera opens the card on the web.
         </AppText>
         {link.areNotesTruncated && <Banner icon={Scissors} message={TRUNCATED_NOTES_MESSAGE} />}
       </View>

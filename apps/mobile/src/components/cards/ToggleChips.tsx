@@ -49,6 +49,7 @@ export function ToggleChips<Value>({ options, values, onChange }: ToggleChipsPro
 const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   chip: {
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.xs,

@@ -18,7 +18,7 @@ function formatExclusiveAbilities(card: CardContent, otherCard: CardContent): st
     .join(", ");
 }
 
-/** For the abilities, `before` lists the removed ones and `after` the added ones. */
+/** Added and removed abilities are two differences. */
 export function listDifferences(before: CardContent, after: CardContent): CardDifference[] {
   return [
     { label: "Robot name", before: before.robotName, after: after.robotName },
@@ -28,11 +28,8 @@ export function listDifferences(before: CardContent, after: CardContent): CardDi
       before: formatMeasurement(before, field),
       after: formatMeasurement(after, field)
     })),
-    {
-      label: "Abilities",
-      before: formatExclusiveAbilities(before, after),
-      after: formatExclusiveAbilities(after, before)
-    },
+    { label: "Abilities", before: "", after: formatExclusiveAbilities(after, before) },
+    { label: "Abilities", before: formatExclusiveAbilities(before, after), after: "" },
     { label: "Notes", before: before.notes, after: after.notes },
     { label: "Private notes", before: before.privateNotes, after: after.privateNotes }
   ].filter((difference) => difference.before !== difference.after);

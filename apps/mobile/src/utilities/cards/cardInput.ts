@@ -15,11 +15,11 @@ export type CardInput = Record<Exclude<keyof CardContent, "abilities">, string> 
 const UNIT_SUFFIXES = { in: /(in|inch|inches|["”″])$/i, lb: /(lb|lbs)$/i, "ft/s": /(ft\/s|fps)$/i };
 
 /** No valid measurement reaches 1,000, so a comma is always a decimal separator. */
-const DECIMAL_PATTERN = /^(\d+([.,]\d*)?|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 
 function parseMeasurement(text: string, field: MeasurementField): number | null {
   if (text.trim() === "") return null;
-  const digits = text.trim().replace(UNIT_SUFFIXES[MEASUREMENTS[field].unit], "").trim();
+  const digits = text.trim().replace(UNIT_SUFFIXES[MEASUREMENTS[field].unit], "").normalize("NFKC").trim();
   return DECIMAL_PATTERN.test(digits) ? Number(digits.replace(",", ".")) : NaN;
 }
 

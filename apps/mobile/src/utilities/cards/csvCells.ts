@@ -3,7 +3,7 @@
 const FORMULA_START = /(^|;)(?='*[=+\-@])/g;
 const ESCAPED_FORMULA_START = /(^|;)'(?='*[=+\-@])/g;
 
-const LIST_ITEM = /\s*(?:"((?:[^"]|"")*)"\s*(?=[;,\n]|$)|([^;,\n]+))/g;
+const LIST_ITEM = / *(?:"((?:[^"]|"")*)" *(?=[;,\n]|$)|([^;,\n]+))/g;
 
 /** Prefixes an apostrophe to what a spreadsheet would run as a formula. */
 export function escapeFormulas(cell: string): string {

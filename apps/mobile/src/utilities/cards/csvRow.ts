@@ -6,14 +6,17 @@ import { parseListCell, unescapeFormulas } from "./csvCells";
 import type { CardField } from "./csvColumns";
 import type { CsvTable } from "./csvTable";
 
-const UNKNOWN_MARKER = /^(n\/?a|#n\/a|null|none|unknown|tbd|[?\-–—]+)$/i;
+const UNKNOWN_MARKER = /^(n\/?a|#n\/a|nan|null|none|unknown|tbd|[?\-–—]+)$/i;
 const ZERO_DECIMALS = /[.,]0{1,2}$/;
 const GROUPED_THOUSANDS = /^(\d{1,2})[,.'’\s](\d{3})$/;
 const MAX_QUOTED_LENGTH = 40;
+/** Excel's limit, and more than any valid value. */
+const MAX_CELL_LENGTH = 32_767;
 
 /** A number format can turn team 10978 into "10,978" or "10978.00", and other tools write "frc10978". */
 function normalizeInteger(text: string): string {
   return text
+    .normalize("NFKC")
     .replace(/^(frc\s*|')/i, "")
     .replace(ZERO_DECIMALS, "")
     .replace(GROUPED_THOUSANDS, "$1$2");
@@ -50,6 +53,7 @@ export function readCardRow(cells: string[], table: CsvTable, defaultSeason: num
   if (cells.slice(table.headers.length).some((cell) => cell.trim() !== "")) {
     return "This row has more cells than the header. Put quotation marks around text that has a separator.";
   }
+  if (cells.some((cell) => cell.length > MAX_CELL_LENGTH)) return "A cell in this row has far too much text.";
   const input = readInput(cells, table, defaultSeason);
   const result = cardContentSchema.safeParse(convertCardInput(input));
   if (result.success) return result.data;

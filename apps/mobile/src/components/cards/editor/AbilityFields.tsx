@@ -2,11 +2,13 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/common/Banner";
-import { Button } from "@/components/common/Button";
+import { IconButton } from "@/components/common/IconButton";
 import type { EditorControl } from "@/hooks/cards/useCardEditor";
 import { useCards } from "@/stores/cardStore";
+import { SPACING } from "@/theme/tokens";
 import { abilitySchema, deduplicateAbilities, isSameAbility } from "@/utilities/cards/cardSchema";
 import { findAbilityError, listAbilityOptions } from "@/utilities/cards/editorValues";
 
@@ -41,19 +43,30 @@ export function AbilityFields({ control }: { control: EditorControl }): ReactNod
     <FieldGroup title="Abilities">
       <ToggleChips options={options} values={field.value} onChange={field.onChange} />
       {fieldState.error?.message && <Banner icon={CircleAlert} message={fieldState.error.message} />}
-      <EditorTextField
-        control={control}
-        name="newAbility"
-        label="Another ability"
-        placeholder="Type your own"
-        error={findAbilityError(textField.value)}
-        enterKeyHint="done"
-        submitBehavior="submit"
-        onSubmitEditing={addAbility}
-      />
-      {textField.value.trim() !== "" && (
-        <Button label="Add ability" icon={Plus} variant="outlined" onPress={addAbility} />
-      )}
+      <View style={styles.row}>
+        <EditorTextField
+          control={control}
+          name="newAbility"
+          label="Another ability"
+          placeholder="Type your own"
+          error={findAbilityError(textField.value)}
+          submitBehavior="submit"
+          onSubmitEditing={addAbility}
+          style={styles.field}
+        />
+        <IconButton
+          icon={Plus}
+          label="Add ability"
+          shape="square"
+          disabled={textField.value.trim() === ""}
+          onPress={addAbility}
+        />
+      </View>
     </FieldGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  field: { flex: 1 }
+});

@@ -15,6 +15,8 @@ export function EditorTextField({ control, name, error, ...fieldProps }: EditorT
   const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
+      // On iOS, this adds a Done button to the number pads, which have no return key.
+      enterKeyHint={fieldProps.multiline ? undefined : "done"}
       {...fieldProps}
       ref={ref}
       value={value}

@@ -20,9 +20,9 @@ export function NotesFields({ control, focusesPrivateNotes }: NotesFieldsProps):
       <EditorTextField
         control={control}
         name="notes"
-        label="Notes"
+        label="Shared notes"
         placeholder="Auto routines, what you need from partners"
-        hint={`Shared in the QR code · ${countGraphemes(notes)} of ${MAX_LENGTH.notes}`}
+        hint={`In the QR code · ${countGraphemes(notes)} of ${MAX_LENGTH.notes}`}
         multiline
       />
       <EditorTextField

@@ -28,16 +28,16 @@ export function TransferMenu({ transfer }: { transfer: CardTransfer }): ReactNod
         <ListRow
           icon={Share}
           title={cardCount === 0 ? "No cards to export yet" : `Export ${formatCount(cardCount, "card")}`}
-          detail="A CSV file, for a spreadsheet or a teammate"
+          detail="As a CSV file for spreadsheets"
           disabled={cardCount === 0 || transfer.isBusy}
           onPress={() => transfer.exportCards(includesPrivateNotes)}
         />
       </Section>
-      <Section title="Import" note="Up to 5,000 rows and 5 MB. An import never changes My card.">
+      <Section title="Import" note="Up to 5,000 rows and 5 MB. My card never changes.">
         <ListRow
           icon={FileDown}
           title="Choose a CSV file"
-          detail="See what changes before anything is saved"
+          detail="You review it before it's saved"
           disabled={transfer.isBusy}
           onPress={transfer.chooseFile}
         />
