@@ -135,7 +135,7 @@ test("a card that does not fit a QR code even without notes is refused", async (
 
 test("notes of 500 emoji are saved whole, and the owner is told that the QR code truncates them", async () => {
   await openNewCard("254");
-  await fillField("Notes", "👍🏽".repeat(500));
+  await fillField("Shared notes", "👍🏽".repeat(500));
 
   await pressControl("Save card");
 
