@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Locator, Page } from "@playwright/test";
 import { PNG } from "pngjs";
 
+import { getDistance } from "@/utilities/board/geometry";
 import type { Point } from "@/utilities/viewport/viewport";
 
 import { expect, getMatchRow, test } from "./support";
@@ -32,12 +33,7 @@ async function chooseMatch(page: Page, label: string) {
 }
 
 async function expectCenter(locator: Locator, expected: Point) {
-  await expect
-    .poll(async () => {
-      const { x, y } = await getCenter(locator);
-      return Math.hypot(x - expected.x, y - expected.y);
-    })
-    .toBeLessThan(2);
+  await expect.poll(async () => getDistance(await getCenter(locator), expected)).toBeLessThan(2);
 }
 
 test("acceptance 11: Q12 keeps its arrow, and Q13 is blank with its own robots", async ({
@@ -186,8 +182,11 @@ test("a drawing stays with its robot when the field is flipped and the device is
   await expectCenter(getStrokes(page), getPoint(-40, -50));
   await page.setViewportSize({ width: 844, height: 390 });
 
-  await expect.poll(async () => (await getCenter(getStrokes(page))).x).toBeGreaterThan(300);
-  await expectCenter(getToken(page, "Red 1"), await getCenter(getStrokes(page)));
+  await expect(async () => {
+    const strokeCenter = await getCenter(getStrokes(page));
+    expect(strokeCenter.x).toBeGreaterThan(300);
+    expect(getDistance(strokeCenter, await getCenter(getToken(page, "Red 1")))).toBeLessThan(2);
+  }).toPass();
 });
 
 test("Match detail opens the same match's board twice in a row", async ({ openApp, page }) => {

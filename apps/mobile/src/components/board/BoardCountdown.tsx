@@ -2,12 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
-import { useConnectionState } from "@/hooks/events/useConnection";
-import { useEventTime } from "@/hooks/time/useClockTime";
-import { useTimeFormatter } from "@/stores/deviceStore";
-import { getCountdown } from "@/utilities/schedule/countdown";
-import { getCountdownText } from "@/utilities/schedule/countdownText";
-import type { MatchSummary } from "@/utilities/schedule/queueSummary";
+import { useCountdown } from "@/hooks/schedule/useCountdown";
+import { type MatchSummary, mustQueue } from "@/utilities/schedule/queueSummary";
 import { joinDetails } from "@/utilities/text";
 
 /** The text never wraps, because a taller header would move the field under a stroke in progress. */
@@ -20,20 +16,13 @@ interface BoardCountdownProps {
 
 /** Counts down to the user's next match, whichever board is open. */
 export function BoardCountdown({ summary, openMatchId }: BoardCountdownProps): ReactNode {
-  const nowMs = useEventTime();
-  const formatter = useTimeFormatter();
-  const isLive = useConnectionState() === "live";
-  const text = getCountdownText(summary, getCountdown(summary, nowMs, formatter), {
-    nowMs,
-    formatter,
-    isLive
-  });
+  const text = useCountdown(summary);
   const subject =
     summary.match.id === openMatchId ? summary.teamNumber?.toString() : summary.match.shortLabel;
 
   return (
     <View accessible role="timer" aria-label={`${summary.match.label}, ${text.caption} ${text.spokenValue}`}>
-      <AppText variant="detail" color="textSecondary" {...SINGLE_LINE}>
+      <AppText variant="detail" color={mustQueue(summary) ? "warningText" : "textSecondary"} {...SINGLE_LINE}>
         {joinDetails([subject, text.caption])}
       </AppText>
       <AppText variant="action" color="accentText" style={styles.digits} {...SINGLE_LINE}>

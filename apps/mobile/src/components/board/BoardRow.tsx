@@ -6,12 +6,12 @@ import type { ScheduleItem } from "@/api/types";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { Chip } from "@/components/common/Chip";
-import { AllianceStrip } from "@/components/schedule/AllianceStrip";
+import { MatchAlliances } from "@/components/schedule/MatchAlliances";
 import { useTimeFormatter } from "@/stores/deviceStore";
 import { useTeamColors } from "@/stores/selectionStore";
 import { SPACING } from "@/theme/tokens";
 import { FREE_BOARD_LABEL } from "@/utilities/board/boardSelection";
-import { ALLIANCES, getAllianceTeams, STATUS_LABELS } from "@/utilities/schedule/matches";
+import { STATUS_LABELS } from "@/utilities/schedule/matches";
 import { describeMatch } from "@/utilities/schedule/matchText";
 import { hasFollowedTeam } from "@/utilities/schedule/scheduleRows";
 
@@ -44,18 +44,7 @@ export function BoardRow({ match, hasBoard, isSelected, onPress }: BoardRowProps
           {match ? STATUS_LABELS[match.status] : "Not tied to a match"}
         </AppText>
       </View>
-      {match && (
-        <View style={styles.alliances}>
-          {ALLIANCES.map((alliance) => (
-            <AllianceStrip
-              key={alliance}
-              alliance={alliance}
-              teams={getAllianceTeams(match, alliance)}
-              teamColors={teamColors}
-            />
-          ))}
-        </View>
-      )}
+      {match && <MatchAlliances match={match} teamColors={teamColors} />}
     </Card>
   );
 }
@@ -63,6 +52,5 @@ export function BoardRow({ match, hasBoard, isSelected, onPress }: BoardRowProps
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
   summary: { flexGrow: 3, flexBasis: 120, gap: SPACING.xxs },
-  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
-  alliances: { flexGrow: 1, maxWidth: "100%", gap: SPACING.xs }
+  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm }
 });

@@ -37,6 +37,8 @@ export function BoardWorkspace({ selection, onSelectMatch }: BoardWorkspaceProps
   // The match as selected, so that the field does not turn around when a playoff's teams are decided.
   const ownAlliance = getOwnAlliance(selection.match, useFollowing());
   const rotation = getRotation({ isUpright, isFlipped, ownAlliance });
+  // Another board, or content bounds of another shape, start with a fitted camera.
+  const canvasKey = [editor.boardKey, isUpright, editor.field.width, editor.field.height].join();
 
   return (
     <View style={styles.workspace}>
@@ -45,7 +47,7 @@ export function BoardWorkspace({ selection, onSelectMatch }: BoardWorkspaceProps
         <View style={[styles.fill, canvasMargins]}>
           {editor.isOpen && (
             <BoardCanvas
-              key={editor.boardKey}
+              key={canvasKey}
               editor={editor}
               tools={tools}
               rotation={rotation}

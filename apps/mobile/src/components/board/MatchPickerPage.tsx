@@ -81,6 +81,7 @@ export function MatchPickerPage({ boardKey, onSelectMatch, onClose }: MatchPicke
             message={EMPTY_MESSAGES[filter]}
             action={hasEvent ? undefined : { label: "Choose an event", onPress: openEventPicker }}
           />
+          {renderRow(null)}
         </ScrollContent>
       ) : (
         <List
@@ -91,7 +92,7 @@ export function MatchPickerPage({ boardKey, onSelectMatch, onClose }: MatchPicke
           initialScrollIndex={Math.max(0, selectedIndex >= 0 ? selectedIndex : firstUnfinishedIndex)}
         />
       )}
-      {renderRow(null)}
+      {matches.length > 0 && renderRow(null)}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Rect } from "react-native-svg";
 
 import { useTeamColors } from "@/stores/selectionStore";
@@ -18,7 +18,7 @@ interface TokenFaceProps {
 }
 
 /** A followed team has a bold border in its color. */
-export function TokenFace({ station, team }: TokenFaceProps): ReactNode {
+export const TokenFace = memo(function TokenFace({ station, team }: TokenFaceProps): ReactNode {
   const teamColors = useTeamColors();
   const highlight = team === null ? undefined : teamColors.get(team);
   const borderWidth = highlight ? 3 : 1;
@@ -45,4 +45,4 @@ export function TokenFace({ station, team }: TokenFaceProps): ReactNode {
       )}
     </>
   );
-}
+});

@@ -64,8 +64,8 @@ export function useBoardGestures(
     const hadFingers = input.get().fingers.length > 0;
     const state = dispatchInput(event);
     const isOver = hadFingers && state.fingers.length === 0;
-    if (isOver || (HAS_EXCLUSIVE_POINTER_TYPE && isStylusInFingerGesture(state)))
-      GestureStateManager.fail(handlerTag);
+    const mustReleaseStylus = HAS_EXCLUSIVE_POINTER_TYPE && isStylusInFingerGesture(state);
+    if (isOver || mustReleaseStylus) GestureStateManager.fail(handlerTag);
   }
 
   function dispatchStylusInput(handlerTag: number, event: InputEvent): void {
