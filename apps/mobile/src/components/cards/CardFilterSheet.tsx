@@ -8,8 +8,8 @@ import { DRIVETRAIN_OPTIONS } from "@/utilities/cards/cardText";
 import { formatCount } from "@/utilities/text";
 
 import { ButtonRow } from "./ButtonRow";
+import { Checklist } from "./Checklist";
 import { FieldGroup } from "./FieldGroup";
-import { ToggleChips } from "./ToggleChips";
 
 interface CardFilterSheetProps {
   list: CardListState;
@@ -22,7 +22,7 @@ function AbilityFilter({ list: { allCards, filter, setFilter } }: { list: CardLi
   if (labels.length === 0) return null;
   return (
     <FieldGroup title="Has all of these abilities">
-      <ToggleChips
+      <Checklist
         options={labels.map((label) => ({ value: label, label }))}
         values={filter.abilities}
         onChange={(abilities) => setFilter({ ...filter, abilities })}
@@ -52,7 +52,7 @@ export function CardFilterSheet({ list, isOpen, onClose }: CardFilterSheetProps)
       }
     >
       <FieldGroup title="Drivetrain">
-        <ToggleChips
+        <Checklist
           options={DRIVETRAIN_OPTIONS}
           values={filter.drivetrains}
           onChange={(drivetrains) => setFilter({ ...filter, drivetrains })}

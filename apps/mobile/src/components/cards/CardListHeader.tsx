@@ -36,6 +36,7 @@ export function CardListHeader({ list, onCardPress }: CardListHeaderProps): Reac
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   // Results take the room of My card, so that they stay above the keyboard.
   const isOverview = !isSearching && !list.isFiltered;
+  const hasNothingToFind = isOverview && list.allCards.length === 0;
   const selectionCount = countSelections(filter);
 
   function toggleSearch(): void {
@@ -62,7 +63,7 @@ export function CardListHeader({ list, onCardPress }: CardListHeaderProps): Reac
           icon={isSearching ? SearchX : Search}
           label={isSearching ? "Close search" : "Search cards"}
           variant="plain"
-          disabled={list.allCards.length === 0}
+          disabled={hasNothingToFind}
           onPress={toggleSearch}
         />
         <IconButton
@@ -70,7 +71,7 @@ export function CardListHeader({ list, onCardPress }: CardListHeaderProps): Reac
           label={selectionCount > 0 ? `Filter cards, ${selectionCount} on` : "Filter cards"}
           variant="plain"
           badgeCount={selectionCount}
-          disabled={list.allCards.length === 0}
+          disabled={hasNothingToFind}
           onPress={() => setIsFilterOpen(true)}
         />
       </View>

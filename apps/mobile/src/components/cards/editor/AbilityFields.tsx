@@ -12,8 +12,8 @@ import { SPACING } from "@/theme/tokens";
 import { abilitySchema, deduplicateAbilities, isSameAbility } from "@/utilities/cards/cardSchema";
 import { findAbilityError, listAbilityOptions } from "@/utilities/cards/editorValues";
 
+import { Checklist } from "../Checklist";
 import { FieldGroup } from "../FieldGroup";
-import { ToggleChips } from "../ToggleChips";
 import { EditorTextField } from "./EditorTextField";
 
 export function AbilityFields({ control }: { control: EditorControl }): ReactNode {
@@ -41,7 +41,7 @@ export function AbilityFields({ control }: { control: EditorControl }): ReactNod
 
   return (
     <FieldGroup title="Abilities">
-      <ToggleChips options={options} values={field.value} onChange={field.onChange} />
+      <Checklist options={options} values={field.value} onChange={field.onChange} />
       {fieldState.error?.message && <Banner icon={CircleAlert} message={fieldState.error.message} />}
       <View style={styles.row}>
         <EditorTextField

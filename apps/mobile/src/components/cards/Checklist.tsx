@@ -1,5 +1,5 @@
-import Check from "lucide-react-native/icons/check";
-import Plus from "lucide-react-native/icons/plus";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,18 +7,20 @@ import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import type { SegmentOption } from "@/components/common/SegmentedControl";
 import { Touchable } from "@/components/common/Touchable";
+import { useLayout } from "@/layout/useLayout";
 import { createThemedStyles } from "@/theme/theme";
 import { RADIUS, SPACING } from "@/theme/tokens";
 
-interface ToggleChipsProps<Value> {
+interface ChecklistProps<Value> {
   options: readonly SegmentOption<Value>[];
   values: readonly Value[];
   onChange: (values: Value[]) => void;
 }
 
-/** A checklist that wraps like text. */
-export function ToggleChips<Value>({ options, values, onChange }: ToggleChipsProps<Value>): ReactNode {
+/** Two columns, or one with large text. */
+export function Checklist<Value>({ options, values, onChange }: ChecklistProps<Value>): ReactNode {
   const styles = useStyles();
+  const flexBasis = useLayout().isLargeText ? "100%" : "40%";
   return (
     <View style={styles.group}>
       {options.map(({ value, label }) => {
@@ -33,9 +35,9 @@ export function ToggleChips<Value>({ options, values, onChange }: ToggleChipsPro
             onPress={() =>
               onChange(isChecked ? values.filter((other) => other !== value) : [...values, value])
             }
-            style={[styles.chip, isChecked && styles.checked]}
+            style={[styles.option, { flexBasis }, isChecked && styles.checked]}
           >
-            <Icon icon={isChecked ? Check : Plus} size="sm" color={isChecked ? color : "textSecondary"} />
+            <Icon icon={isChecked ? SquareCheck : Square} color={isChecked ? color : "textSecondary"} />
             <AppText variant="detailStrong" color={color} style={styles.label}>
               {label}
             </AppText>
@@ -48,14 +50,13 @@ export function ToggleChips<Value>({ options, values, onChange }: ToggleChipsPro
 
 const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  chip: {
+  option: {
     flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.xs,
-    maxWidth: "100%",
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: colors.border,
