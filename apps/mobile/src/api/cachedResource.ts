@@ -5,6 +5,9 @@ import type { StoredFormat, VersionedStorage } from "@/storage/versionedStorage"
 
 import type { FeedResponse } from "./eventFeed";
 
+/** It must leave a body that already includes its change as it is. */
+type Patch<Body> = (body: Body) => Body;
+
 export interface CacheEntry<Body> {
   body: Body;
   etag: string | null;
@@ -13,6 +16,8 @@ export interface CacheEntry<Body> {
   dataAsOfMs: number | null;
   /** The consecutive failed requests since the last good response. It is not stored. */
   failures?: { count: number; lastError: unknown };
+  /** The patches that `body` has received since the last good response. They are not stored. */
+  patches?: Patch<Body>[];
 }
 
 /** A server resource that TanStack Query holds and the device stores without expiry. */
@@ -44,9 +49,12 @@ function getEntry<Body>(client: QueryClient, resource: CachedResource<Body>): Ca
 function mergeResponse<Body>(
   resource: CachedResource<Body>,
   cached: CacheEntry<Body> | undefined,
-  { body, etag, dataAsOfMs }: FeedResponse<Body>
+  { body: received, etag, dataAsOfMs }: FeedResponse<Body>
 ): CacheEntry<Body> {
   const fetchedAtMs = Date.now();
+  // A slow response can predate a socket message and still be much newer than the rest of the cached body.
+  const patches = cached?.patches ?? [];
+  const body = received && patches.reduce<Body>((result, patchBody) => patchBody(result), received);
   if (body !== undefined && !(cached && resource.isOutdated?.(body, cached.body))) {
     return { body, etag, fetchedAtMs, dataAsOfMs };
   }
@@ -62,7 +70,11 @@ function recordFailure<Body>(client: QueryClient, resource: CachedResource<Body>
 }
 
 function storeEntry<Body>(resource: CachedResource<Body>, entry: CacheEntry<Body>): void {
-  void resource.storage?.write(resource.key, resource.format, { ...entry, failures: undefined });
+  void resource.storage?.write(resource.key, resource.format, {
+    ...entry,
+    failures: undefined,
+    patches: undefined
+  });
 }
 
 /** The query function: publishes the stored copy first, then revalidates it by ETag. */
@@ -87,11 +99,11 @@ export async function fetchCacheEntry<Body>(
 export function patchCachedBody<Body>(
   client: QueryClient,
   resource: CachedResource<Body>,
-  patchBody: (body: Body) => Body
+  patchBody: Patch<Body>
 ): void {
   const cached = getEntry(client, resource);
   if (!cached) return;
-  const entry = { ...cached, body: patchBody(cached.body) };
+  const entry = { ...cached, body: patchBody(cached.body), patches: [...(cached.patches ?? []), patchBody] };
   client.setQueryData([resource.key], entry);
   storeEntry(resource, entry);
 }

@@ -132,6 +132,22 @@ test("a response with a lower version does not undo a socket message", async () 
   expect(getRow()).toHaveTextContent(/Now queuing/);
 });
 
+test("a response that a socket message overtakes still replaces the saved schedule", async () => {
+  const app = await renderApp({ items: [createMatch(1), createMatch(2)] });
+  app.server.updateItem("q1", { status: "onField" });
+  app.server.intercept = (request) => {
+    const response = app.server.routeRequest(request);
+    return new Promise((resolve) => setTimeout(() => resolve(response), 3000));
+  };
+  await app.relaunch();
+
+  await act(async () => app.server.pushStatus("q2", "nowQueuing"));
+  await advanceTime(3000);
+
+  expect(getRow()).toHaveTextContent(/On field/);
+  expect(screen.getByRole("button", { name: /^Qualification 2,/ })).toHaveTextContent(/Now queuing/);
+});
+
 test("a malformed socket message is ignored", async () => {
   const { server } = await renderSchedule();
 

@@ -1,12 +1,13 @@
 import type { CacheEntry } from "@/api/cachedResource";
 import { hasErrorStatus } from "@/api/httpClient";
+import type { Schedule } from "@/api/types";
 import { useActiveEvent, useEventResources } from "@/providers/ActiveEventProvider";
 import { useHasNetwork } from "@/stores/deviceStore";
 import { type ConnectionState, type Freshness, getConnectionState } from "@/utilities/schedule/connection";
 
 import { useResourceEntry } from "./useResource";
 
-function selectFreshness({ fetchedAtMs, dataAsOfMs }: CacheEntry<unknown>): Freshness {
+function selectFreshness({ fetchedAtMs, dataAsOfMs }: CacheEntry<Schedule>): Freshness {
   return { fetchedAtMs, dataAsOfMs: dataAsOfMs ?? fetchedAtMs };
 }
 
