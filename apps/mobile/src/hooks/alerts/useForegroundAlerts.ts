@@ -8,9 +8,16 @@ import { useActiveEvent, useEventClock } from "@/providers/ActiveEventProvider";
 import type { NotificationService } from "@/services/alerts/alertServices";
 import { useServices } from "@/services/services";
 import { claimAlertKeys } from "@/stores/alertDeliveryStore";
-import { buildAlerts, findDueKeys, listAlertKeys, selectKeys } from "@/utilities/alerts/alertRules";
+import { useIsForeground } from "@/stores/deviceStore";
+import {
+  buildAlerts,
+  findDueKeys,
+  isSuperseded,
+  listAlertKeys,
+  selectKeys
+} from "@/utilities/alerts/alertRules";
 import { listEnabledTypes } from "@/utilities/alerts/alertTypes";
-import { MINUTE_MS } from "@/utilities/time/duration";
+import { MINUTE_MS, SECOND_MS } from "@/utilities/time/duration";
 
 import { useAlertConfig } from "./useAlertConfig";
 import { useDeliveryMode, useHasPushRegistration } from "./useDeliveryMode";
@@ -24,6 +31,8 @@ interface Snapshot {
 
 /** A longer gap between two responses means that the device was offline, and may have missed a push. */
 const MAX_ONLINE_GAP_MS = MINUTE_MS;
+/** A venue's network can reach our server and still block APNs and FCM. */
+const PUSH_TIMEOUT_MS = 10 * SECOND_MS;
 
 function presentAlert(notifications: NotificationService, alert: AlertPayload): void {
   const { idempotencyKey, type, title, body, eventKey, itemId } = alert;
@@ -44,38 +53,51 @@ export function usePushAlerts(): void {
   );
 }
 
-/** Raises the alerts of each schedule change that the server cannot be relied on to have pushed. */
+/** Raises the alerts of each schedule change that no push has raised. */
 export function useLocalAlerts(): void {
   const { notifications } = useServices().alerts;
   const clock = useEventClock();
   const { prefs, alertedTeams } = useAlertConfig();
   const mode = useDeliveryMode();
   const hasPushRegistration = useHasPushRegistration();
+  const isForeground = useIsForeground();
   const foregroundStartMs = useForegroundStartTime();
   const cacheKey = useActiveEvent()?.cacheKey;
   const schedule = useSchedule().data;
   const fetchedAtMs = useFreshness()?.fetchedAtMs;
   const lastSnapshot = useRef<Snapshot>(undefined);
+  const pushTimers = useRef<ReturnType<typeof setTimeout>[]>([]);
 
-  const raiseAlerts = useEffectEvent((previous: Snapshot, current: Snapshot) => {
-    // The app cannot tell which pushes were shown while it was closed, so it leaves that period to the server.
-    if (hasPushRegistration && previous.fetchedAtMs < foregroundStartMs) return;
-    if (mode === "push" && current.fetchedAtMs - previous.fetchedAtMs <= MAX_ONLINE_GAP_MS) return;
-
+  function raiseAlerts(previous: Snapshot, current: Snapshot): void {
     const nowMs = clock.getTimeMs();
     const dueKeys = findDueKeys(previous.schedule, current.schedule, nowMs);
-    const newKeys = claimAlertKeys(
-      current.cacheKey,
-      selectKeys(dueKeys, listEnabledTypes(prefs), alertedTeams)
-    );
+    const keys = selectKeys(dueKeys, listEnabledTypes(prefs), alertedTeams);
+    // A push claims only its own keys, and not the call that it supersedes.
+    const newKeys = claimAlertKeys(current.cacheKey, keys).filter((key) => !isSuperseded(key, keys));
     for (const alert of buildAlerts(newKeys, current.schedule, nowMs)) presentAlert(notifications, alert);
+  }
+
+  const handleChange = useEffectEvent((previous: Snapshot, current: Snapshot) => {
+    // The app cannot tell which pushes were shown while it was closed, so it leaves that period to the server.
+    if (hasPushRegistration && (!isForeground || previous.fetchedAtMs < foregroundStartMs)) return;
+
+    if (mode === "push" && current.fetchedAtMs - previous.fetchedAtMs <= MAX_ONLINE_GAP_MS) {
+      pushTimers.current.push(setTimeout(() => raiseAlerts(previous, current), PUSH_TIMEOUT_MS));
+    } else {
+      raiseAlerts(previous, current);
+    }
   });
+
+  useEffect(() => {
+    const timers = pushTimers.current;
+    return () => timers.splice(0).forEach(clearTimeout);
+  }, [cacheKey, isForeground]);
 
   useEffect(() => {
     if (cacheKey === undefined || !schedule || fetchedAtMs === undefined) return;
     const previous = lastSnapshot.current;
     const current = { cacheKey, schedule, fetchedAtMs };
     lastSnapshot.current = current;
-    if (previous?.cacheKey === cacheKey && previous.schedule !== schedule) raiseAlerts(previous, current);
+    if (previous?.cacheKey === cacheKey && previous.schedule !== schedule) handleChange(previous, current);
   }, [cacheKey, schedule, fetchedAtMs]);
 }

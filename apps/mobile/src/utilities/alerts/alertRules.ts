@@ -71,7 +71,7 @@ export function selectKeys(keys: AlertKey[], enabledTypes: AlertType[], alertedT
   );
 }
 
-function isSuperseded({ type, itemId, team }: AlertKey, keys: AlertKey[]): boolean {
+export function isSuperseded({ type, itemId, team }: AlertKey, keys: AlertKey[]): boolean {
   return (
     type === "calledToQueue" &&
     keys.some((key) => key.type === "onField" && key.itemId === itemId && key.team === team)

@@ -7,6 +7,7 @@ import { getSwitch, MINUTE_MS, pressControl, renderAlertApp } from "../../suppor
 import { advanceTime } from "../../support/renderApp";
 
 const CALL_TITLE = "101: time to queue";
+const PUSH_TIMEOUT_MS = 10_000;
 const prefs = { calledToQueue: true };
 // Without a queue estimate there is no reminder, so every notification in these tests is an alert.
 const items = [createMatch(1, { status: "queuingSoon", estQueueTime: null })];
@@ -90,6 +91,49 @@ describe("with push", () => {
     await app.pushStatus("q1", "nowQueuing");
 
     expect(app.listTitles()).toEqual([]);
+  });
+
+  test("the open app raises a call whose push has not arrived after 10 s", async () => {
+    const app = await renderAlertApp({ prefs, items });
+
+    await app.pushStatus("q1", "nowQueuing");
+    await advanceTime(PUSH_TIMEOUT_MS);
+
+    expect(app.listTitles()).toEqual([CALL_TITLE]);
+  });
+
+  test("a call whose push arrives in time is not raised again", async () => {
+    const app = await renderAlertApp({ prefs, items });
+    await app.pushStatus("q1", "nowQueuing");
+
+    await act(async () => app.alerts.receivePush(createPush()));
+    await advanceTime(PUSH_TIMEOUT_MS);
+
+    expect(app.listTitles()).toEqual([CALL_TITLE]);
+  });
+
+  test("closing the app while it awaits a push leaves the call to the server", async () => {
+    const app = await renderAlertApp({ prefs, items });
+    await app.pushStatus("q1", "nowQueuing");
+
+    await setAppState("background");
+    await advanceTime(PUSH_TIMEOUT_MS);
+
+    expect(app.listTitles()).toEqual([]);
+  });
+
+  test("a pushed on-field alert is not followed by the call that it supersedes", async () => {
+    const app = await renderAlertApp({ prefs: { ...prefs, onField: true }, items });
+    await loseSignal(app);
+    app.server.updateItem("q1", { status: "onField" });
+    await advanceTime(3 * MINUTE_MS);
+
+    await act(async () =>
+      app.alerts.receivePush(createPush({ type: "onField", title: "101: on the field" }))
+    );
+    await regainSignal(app);
+
+    expect(app.listTitles()).toEqual(["101: on the field"]);
   });
 
   test("acceptance 5: a push that is delivered twice to the open app is shown once", async () => {
