@@ -47,12 +47,14 @@ export const updateDeliveryState = store.updateState;
 interface AlertStatus {
   /** Null until the system has answered. */
   permission: NotificationPermission | null;
+  isRegistrationPending: boolean;
   hasRegistrationFailed: boolean;
   isLiveDisplayBlocked: boolean;
 }
 
 export const useAlertStatusStore = create<AlertStatus>(() => ({
   permission: null,
+  isRegistrationPending: false,
   hasRegistrationFailed: false,
   isLiveDisplayBlocked: false
 }));

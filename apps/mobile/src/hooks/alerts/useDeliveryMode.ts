@@ -1,6 +1,7 @@
 import { useConnectionState } from "@/hooks/events/useConnection";
 import { useActiveEvent } from "@/providers/ActiveEventProvider";
 import { useAlertStatusStore, useDeliveryStore } from "@/stores/alertDeliveryStore";
+import { useIsForeground } from "@/stores/deviceStore";
 import {
   type AcceptedRegistration,
   type DeliveryMode,
@@ -12,11 +13,19 @@ function useAcceptedRegistration(): AcceptedRegistration | null {
   return useDeliveryStore(({ registration }) => (registration?.eventKey === eventKey ? registration : null));
 }
 
+/** A request that is unanswered when the app closes counts as failed, since no code may run when it times out. */
+function useHasRegistrationFailed(): boolean {
+  const isForeground = useIsForeground();
+  return useAlertStatusStore(
+    (status) => status.hasRegistrationFailed || (status.isRegistrationPending && !isForeground)
+  );
+}
+
 export function useDeliveryMode(): DeliveryMode {
   return getDeliveryMode({
     isDemo: useActiveEvent()?.isDemo === true,
     isOffline: useConnectionState() === "offline",
-    hasRegistrationFailed: useAlertStatusStore((status) => status.hasRegistrationFailed),
+    hasRegistrationFailed: useHasRegistrationFailed(),
     registration: useAcceptedRegistration()
   });
 }

@@ -27,6 +27,7 @@ async function sendRegistration(
   // The id is stored before the request, so that a registration whose response is lost can still be deleted.
   const deviceId = useDeliveryStore.getState().deviceId ?? randomUUID();
   updateDeliveryState({ deviceId });
+  useAlertStatusStore.setState({ isRegistrationPending: true });
   try {
     const { pushAvailable } = await registerDevice(client, { deviceId, ...body });
     const registration = {
@@ -35,9 +36,9 @@ async function sendRegistration(
       hasToken: body.pushToken !== null
     };
     updateDeliveryState({ registration });
-    useAlertStatusStore.setState({ hasRegistrationFailed: false });
+    useAlertStatusStore.setState({ isRegistrationPending: false, hasRegistrationFailed: false });
   } catch (error) {
-    useAlertStatusStore.setState({ hasRegistrationFailed: true });
+    useAlertStatusStore.setState({ isRegistrationPending: false, hasRegistrationFailed: true });
     throw error;
   }
 }

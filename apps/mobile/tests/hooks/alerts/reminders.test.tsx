@@ -1,4 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+
+import { followTeam } from "@/stores/selectionStore";
 
 import { createMatch, createTime, NOW_MS } from "../../support/factories";
 import { setAppState } from "../../support/fakeDevice";
@@ -86,6 +88,28 @@ describe("the reminder at the queue estimate", () => {
     await advanceTime();
 
     await app.network.setHasNetwork(true);
+    await advanceInBackgroundTo(40);
+
+    expect(app.listTitles()).toEqual([]);
+  });
+
+  test("is scheduled when the app is closed before the server has confirmed a new team", async () => {
+    const app = await renderAlertApp({ prefs, items, followedTeams: [] });
+    // iOS suspends the app with the request unanswered and its timeout stopped.
+    app.server.intercept = () => new Promise(() => {});
+    await act(async () => followTeam(101));
+
+    await advanceInBackgroundTo(30);
+
+    expect(app.listTitles()).toEqual([QUEUE_TITLE]);
+  });
+
+  test("is canceled when that confirmation arrives in the background", async () => {
+    const app = await renderAlertApp({ prefs, items, followedTeams: [] });
+    app.server.intercept = () => new Promise((resolve) => setTimeout(resolve, 3000));
+    await act(async () => followTeam(101));
+
+    await advanceInBackgroundTo(1);
     await advanceInBackgroundTo(40);
 
     expect(app.listTitles()).toEqual([]);
