@@ -9,6 +9,7 @@ import { useActiveEvent } from "@/providers/ActiveEventProvider";
 import { useServices } from "@/services/services";
 import { updateDeliveryState, useAlertStatusStore, useDeliveryStore } from "@/stores/alertDeliveryStore";
 import { hasEnabledPref } from "@/utilities/alerts/alertTypes";
+import { HOUR_MS } from "@/utilities/time/duration";
 
 import { useAlertConfig } from "./useAlertConfig";
 import { useForegroundStartTime } from "./useForegroundStartTime";
@@ -19,6 +20,9 @@ type Tokens = Pick<
   DeviceRegistration,
   "pushToken" | "apnsEnvironment" | "pushToStartToken" | "liveActivityToken" | "liveActivityStartedAt"
 >;
+
+/** The server replaces a Live Activity at this age, and would do so again if the app registered it. */
+const SERVER_RENEWAL_AGE_MS = 7.5 * HOUR_MS;
 
 async function sendRegistration(
   client: HttpClient,
@@ -50,11 +54,12 @@ async function deleteRegistration(client: HttpClient): Promise<void> {
   updateDeliveryState({ deviceId: null, registration: null });
 }
 
-function useTokens(eventKey: string | undefined): Tokens {
+function useTokens(eventKey: string | undefined, foregroundStartMs: number): Tokens {
   const isIos = useServices().alerts.platform === "ios";
   return useDeliveryStore(
     useShallow(({ pushToken, apnsEnvironment, pushToStartToken, display }) => {
-      const activity = isIos && display?.cacheKey === eventKey ? display : null;
+      const isCurrent = display !== null && foregroundStartMs - display.startedAtMs < SERVER_RENEWAL_AGE_MS;
+      const activity = isIos && isCurrent && display.cacheKey === eventKey ? display : null;
       return {
         pushToken,
         apnsEnvironment,
@@ -72,9 +77,9 @@ export function useDeviceRegistration(): void {
   const event = useActiveEvent();
   const { prefs, followedTeams, alertedTeams, primaryTeam } = useAlertConfig();
   const eventKey = event && !event.isDemo && hasEnabledPref(prefs) ? event.key : undefined;
-  const tokens = useTokens(eventKey);
   const isOffline = useConnectionState() === "offline";
   const foregroundStartMs = useForegroundStartTime();
+  const tokens = useTokens(eventKey, foregroundStartMs);
 
   const syncRegistration = useCallback(() => {
     if (eventKey === undefined) return deleteRegistration(httpClient);

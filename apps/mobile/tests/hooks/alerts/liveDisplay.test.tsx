@@ -97,6 +97,16 @@ test("an activity older than 2 h is replaced on return, and its new token is reg
   expect(server.getRegistration().liveActivityToken).toBe("display-2-token");
 });
 
+test("an activity that the server has renewed is not registered again, which would start a second one", async () => {
+  const { server, phone } = await renderAlertApp({ prefs, items });
+  phone.lockScreen.id = "started-by-server";
+  server.intercept = (request) => (request.method === "GET" ? Response.error() : undefined);
+
+  await reopenAfter(8 * 60);
+
+  expect(server.getRegistration()).toMatchObject({ liveActivityToken: null, liveActivityStartedAt: null });
+});
+
 test("turning it off removes it", async () => {
   const { phone } = await renderAlertApp({ prefs, items });
 
