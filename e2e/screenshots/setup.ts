@@ -64,3 +64,13 @@ test("unknown link", async ({ captureScreenshots, openApp, page }) => {
   await expect(page.getByText("This link doesn't open anything")).toBeVisible();
   await captureScreenshots("not-found");
 });
+
+test("error boundary", async ({ captureScreenshots, openApp, page }) => {
+  await openApp();
+  await expect(page.getByText("Starts in")).toBeVisible();
+  await page.evaluate(() => {
+    Object.defineProperty(Intl.DateTimeFormat.prototype, "format", { value: undefined });
+  });
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await captureScreenshots("error-boundary");
+});
