@@ -71,6 +71,7 @@ test("error boundary", async ({ captureScreenshots, openApp, page }) => {
   await page.evaluate(() => {
     Object.defineProperty(Intl.DateTimeFormat.prototype, "format", { value: undefined });
   });
+  await page.getByRole("button", { name: /played/ }).click();
   await expect(page.getByText("Something went wrong")).toBeVisible();
   await captureScreenshots("error-boundary");
 });

@@ -1,6 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 
 import { createMatch, createPlayoff, createTime } from "../support/factories";
+import { setAppState } from "../support/fakeDevice";
 import { advanceTime, renderApp } from "../support/renderApp";
 
 const getPanel = () => screen.getByTestId("queue-panel");
@@ -65,6 +66,17 @@ test("offline, the countdown is worded as an estimate", async () => {
   const { services } = await renderPanel({});
 
   await services.network.setHasNetwork(false);
+
+  expect(getPanel()).toHaveTextContent(/Expected to queue in/);
+});
+
+test("a schedule saved 10 min ago is worded as an estimate before any poll has failed", async () => {
+  const { server } = await renderPanel({ estQueueTime: createTime(20) });
+  await setAppState("background");
+  await advanceTime(600_000);
+  server.intercept = () => new Promise(() => {});
+
+  await setAppState("active");
 
   expect(getPanel()).toHaveTextContent(/Expected to queue in/);
 });

@@ -2,23 +2,15 @@ import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
-import { useConnectionState } from "@/hooks/events/useConnection";
-import { useEventTime } from "@/hooks/time/useClockTime";
+import { useCountdown } from "@/hooks/schedule/useCountdown";
 import { useLayout } from "@/layout/useLayout";
-import { useTimeFormatter } from "@/stores/deviceStore";
 import { SPACING } from "@/theme/tokens";
-import { getCountdown } from "@/utilities/schedule/countdown";
-import { getCountdownText } from "@/utilities/schedule/countdownText";
 import { type MatchSummary, mustQueue } from "@/utilities/schedule/queueSummary";
 import { splitCountdown } from "@/utilities/time/duration";
 
 export function CountdownDisplay({ summary }: { summary: MatchSummary }): ReactNode {
-  const nowMs = useEventTime();
-  const formatter = useTimeFormatter();
   const { isNarrow } = useLayout();
-  const isLive = useConnectionState() === "live";
-  const countdown = getCountdown(summary, nowMs, formatter);
-  const { caption, value, spokenValue } = getCountdownText(summary, countdown, { nowMs, formatter, isLive });
+  const { countdown, caption, value, spokenValue } = useCountdown(summary);
 
   return (
     <View accessible role="timer" aria-label={`${caption} ${spokenValue}`}>

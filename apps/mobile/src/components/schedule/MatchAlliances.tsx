@@ -28,4 +28,4 @@ export function MatchAlliances({ match, teamColors }: MatchAlliancesProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ alliances: { flexGrow: 1, maxWidth: "100%", gap: SPACING.xs } });
+const styles = StyleSheet.create({ alliances: { flexGrow: 3, maxWidth: "100%", gap: SPACING.xs } });

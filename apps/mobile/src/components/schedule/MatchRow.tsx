@@ -10,12 +10,12 @@ import { useLayout } from "@/layout/useLayout";
 import { useTimeFormatter } from "@/stores/deviceStore";
 import { useColors } from "@/theme/theme";
 import { SPACING } from "@/theme/tokens";
-import { ALLIANCES, getAllianceTeams, STATION_COUNT } from "@/utilities/schedule/matches";
+import { STATION_COUNT } from "@/utilities/schedule/matches";
 import { describeMatch, formatMatchTimes } from "@/utilities/schedule/matchText";
 import { hasFollowedTeam } from "@/utilities/schedule/scheduleRows";
 import type { TeamColorMap } from "@/utilities/teams/following";
 
-import { AllianceStrip } from "./AllianceStrip";
+import { MatchAlliances } from "./MatchAlliances";
 import { StatusChip } from "./StatusChip";
 
 interface MatchRowProps {
@@ -60,16 +60,7 @@ export const MatchRow = memo(function MatchRow({
         </AppText>
         <StatusChip status={match.status} />
       </View>
-      <View style={styles.alliances}>
-        {ALLIANCES.map((alliance) => (
-          <AllianceStrip
-            key={alliance}
-            alliance={alliance}
-            teams={getAllianceTeams(match, alliance)}
-            teamColors={teamColors}
-          />
-        ))}
-      </View>
+      <MatchAlliances match={match} teamColors={teamColors} />
     </Card>
   );
 });
@@ -93,6 +84,5 @@ const styles = StyleSheet.create({
   },
   title: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   label: { flexShrink: 1 },
-  times: { fontSize: 12, letterSpacing: -0.2 },
-  alliances: { flexGrow: 3, maxWidth: "100%", gap: SPACING.xs }
+  times: { fontSize: 12, letterSpacing: -0.2 }
 });

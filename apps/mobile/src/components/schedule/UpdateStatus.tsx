@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
-import { useConnectionState, useFreshness } from "@/hooks/events/useConnection";
+import { useFreshness, useIsScheduleCurrent } from "@/hooks/events/useConnection";
 import { useScheduleItems } from "@/hooks/events/useEventData";
 import { useClockTime } from "@/hooks/time/useClockTime";
 import { useActiveEvent } from "@/providers/ActiveEventProvider";
@@ -15,18 +15,17 @@ import { getUpdatedAtMs } from "@/utilities/schedule/connection";
 import { describeDelay } from "@/utilities/schedule/delay";
 import { joinDetails } from "@/utilities/text";
 import { DEVICE_CLOCK } from "@/utilities/time/clock";
-import { formatAge, MINUTE_MS } from "@/utilities/time/duration";
+import { formatAge } from "@/utilities/time/duration";
 
 export function UpdateStatus(): ReactNode {
   const isDemo = useActiveEvent()?.isDemo;
   const freshness = useFreshness();
-  const state = useConnectionState();
+  const isCurrent = useIsScheduleCurrent();
   const items = useScheduleItems();
   const nowMs = useClockTime(DEVICE_CLOCK);
   if (!freshness) return null;
 
   const ageMs = nowMs - getUpdatedAtMs(freshness);
-  const isCurrent = state === "live" && ageMs < MINUTE_MS;
   const delay = isCurrent && describeDelay(items);
   const text = joinDetails([isDemo ? "Demo, sped up" : `Updated ${formatAge(ageMs)} ago`, delay]);
   const serverIcon = isCurrent ? Radio : RadioOff;

@@ -1,9 +1,17 @@
 import type { CacheEntry } from "@/api/cachedResource";
 import { hasErrorStatus } from "@/api/httpClient";
 import type { Schedule } from "@/api/types";
+import { useClockTime } from "@/hooks/time/useClockTime";
 import { useActiveEvent, useEventResources } from "@/providers/ActiveEventProvider";
 import { useHasNetwork } from "@/stores/deviceStore";
-import { type ConnectionState, type Freshness, getConnectionState } from "@/utilities/schedule/connection";
+import {
+  type ConnectionState,
+  type Freshness,
+  getConnectionState,
+  getUpdatedAtMs
+} from "@/utilities/schedule/connection";
+import { DEVICE_CLOCK } from "@/utilities/time/clock";
+import { MINUTE_MS } from "@/utilities/time/duration";
 
 import { useResourceEntry } from "./useResource";
 
@@ -29,4 +37,12 @@ export function useConnectionState(): ConnectionState {
   );
   if (isDemo) return "live";
   return data ?? (hasNetwork ? "live" : "offline");
+}
+
+/** False for a saved schedule that no poll has confirmed in the last minute. Renders the caller every second. */
+export function useIsScheduleCurrent(): boolean {
+  const state = useConnectionState();
+  const freshness = useFreshness();
+  const nowMs = useClockTime(DEVICE_CLOCK);
+  return state === "live" && freshness !== undefined && nowMs - getUpdatedAtMs(freshness) < MINUTE_MS;
 }

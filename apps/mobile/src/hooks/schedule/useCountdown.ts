@@ -1,4 +1,4 @@
-import { useConnectionState } from "@/hooks/events/useConnection";
+import { useIsScheduleCurrent } from "@/hooks/events/useConnection";
 import { useEventTime } from "@/hooks/time/useClockTime";
 import { useTimeFormatter } from "@/stores/deviceStore";
 import { type Countdown, getCountdown } from "@/utilities/schedule/countdown";
@@ -9,7 +9,7 @@ import type { MatchSummary } from "@/utilities/schedule/queueSummary";
 export function useCountdown(summary: MatchSummary): CountdownText & { countdown: Countdown } {
   const nowMs = useEventTime();
   const formatter = useTimeFormatter();
-  const isLive = useConnectionState() === "live";
+  const isLive = useIsScheduleCurrent();
   const countdown = getCountdown(summary, nowMs, formatter);
   return { countdown, ...getCountdownText(summary, countdown, { nowMs, formatter, isLive }) };
 }
