@@ -1,18 +1,23 @@
 import { Image } from "expo-image";
-import { PixelRatio, Platform } from "react-native";
+import { Platform } from "react-native";
 
 import { createDeviceBoardServices } from "@/services/board/deviceBoardServices";
 
 const services = createDeviceBoardServices();
 
-test("capturePng asks for the same number of pixels on both platforms, and decodes the result", async () => {
+test("capturePng passes no size on iOS, which would pad the picture instead of scaling it", async () => {
   const svg = { toDataURL: jest.fn((callback) => callback("AQID")) };
+  const sizePx = { width: 1800, height: 900 };
 
-  const bytes = await services.capturePng(svg, { width: 1800, height: 900 });
+  await services.capturePng(svg, sizePx);
 
-  const nativeScale = Platform.OS === "ios" ? PixelRatio.get() : 1;
-  expect(svg.toDataURL.mock.calls[0][1].width * nativeScale).toBe(1800);
-  expect([...bytes]).toEqual([1, 2, 3]);
+  expect(svg.toDataURL.mock.lastCall[1]).toEqual(Platform.OS === "ios" ? undefined : sizePx);
+});
+
+test("capturePng decodes the native module's base64", async () => {
+  const svg = { toDataURL: (callback) => callback("AQID") };
+
+  expect([...(await services.capturePng(svg, { width: 1800, height: 900 }))]).toEqual([1, 2, 3]);
 });
 
 test("canDecodeImage is false when the decoder rejects the file", async () => {
