@@ -53,6 +53,14 @@ describe("a robot's card", () => {
     expect(listStrokes()).toHaveLength(0);
   });
 
+  test("opens on VoiceOver's double tap, which sends no activate action", async () => {
+    await renderBoard();
+
+    await fireEvent(getToken("Red 2"), "accessibilityTap");
+
+    expect(screen.getByText("No card for team 1202")).toBeOnTheScreen();
+  });
+
   test("can be started by hand when the team has none", async () => {
     const app = await renderBoard();
     await fireEvent(getToken("Red 2"), "accessibilityAction", { nativeEvent: { actionName: "activate" } });

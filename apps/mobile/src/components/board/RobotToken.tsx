@@ -23,7 +23,10 @@ const MOVE_ACTIONS = [
   { name: "moveLeft", label: "Move left", step: { x: -STEP_INCHES, y: 0 } },
   { name: "moveRight", label: "Move right", step: { x: STEP_INCHES, y: 0 } }
 ];
-const ACTIONS = [{ name: "activate" }, ...MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))];
+const ACTIONS = [
+  { name: "activate", label: "Show robot card" },
+  ...MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))
+];
 const VIEW_BOX = [-0.5, -0.5, 1, 1].map((fraction) => fraction * TOKEN_FACE_SIZE).join(" ");
 
 interface RobotTokenProps extends LiveInput {
@@ -85,6 +88,8 @@ export function RobotToken({
       aria-valuetext={describePosition(position)}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={performAction}
+      // VoiceOver's double tap sends this event instead of the "activate" action.
+      onAccessibilityTap={props.onPress}
       style={[styles.token, positionStyle]}
     >
       <Svg width={size} height={size} viewBox={VIEW_BOX} pointerEvents="none">
