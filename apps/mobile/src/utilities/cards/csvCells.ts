@@ -1,7 +1,8 @@
-// A spreadsheet whose list separator is the semicolon also starts a cell after one.
+// A spreadsheet whose list separator is the semicolon does not recognize the file's quoted cells. It also
+// starts a cell after a semicolon or a line break, and strips the quotation marks at that cell's start.
 // Apostrophes before the operator are matched too, so that unescaping restores them exactly.
-const FORMULA_START = /(^|;)(?='*[=+\-@])/g;
-const ESCAPED_FORMULA_START = /(^|;)'(?='*[=+\-@])/g;
+const FORMULA_START = /(^|[;\n])(?=['"]*[=+\-@])/g;
+const ESCAPED_FORMULA_START = /(^|[;\n])'(?=['"]*[=+\-@])/g;
 
 const LIST_ITEM = / *(?:"((?:[^"]|"")*)" *(?=[;,\n]|$)|([^;,\n]+))/g;
 

@@ -25,7 +25,7 @@ export const CSV_COLUMNS: CsvColumn[] = [
 ];
 
 function normalizeHeader(header: string): string {
-  return header.toLowerCase().replace(/[^a-z0-9]/g, "");
+  return header.toLowerCase().replace(/[^\p{L}\d]/gu, "");
 }
 
 const FIELDS_BY_HEADER = new Map(

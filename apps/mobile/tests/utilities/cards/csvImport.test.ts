@@ -52,10 +52,10 @@ describe("a file as a spreadsheet saves it", () => {
     ]);
   });
 
-  test("names a column in another unit instead of reading it", () => {
-    const plan = planFile("Team,Weight (kg)\n254,52");
+  test.each(["kg", "公斤", "кг"])("names a column in %s instead of reading it as pounds", (unit) => {
+    const plan = planFile(`Team,Weight (${unit})\n254,52`);
 
-    expect(plan.ignoredHeaders).toEqual(["Weight (kg)"]);
+    expect(plan.ignoredHeaders).toEqual([`Weight (${unit})`]);
     expect(plan.newCards[0].card.weightLb).toBeNull();
   });
 });
@@ -145,6 +145,16 @@ describe("an export", () => {
 
     expect(csv).toContain(`254,2027,'${text},,,,,,,'${text},a;'${text}`);
   });
+
+  test.each([
+    ["a line break", "a\n=1+1", `"a\n'=1+1"`],
+    ["a semicolon and a quotation mark", 'a;"=1+1', `"a;'""=1+1"`]
+  ])(
+    "escapes a formula after %s, where a semicolon-separated reading starts a cell",
+    (_, notes, expected) => {
+      expect(formatCardsCsv([createContent({ notes })], false)).toContain(expected);
+    }
+  );
 
   test("of any valid cards imports as the same cards", () => {
     const property = fc.property(
