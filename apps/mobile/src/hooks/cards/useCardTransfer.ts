@@ -64,7 +64,9 @@ export function useCardTransfer(): CardTransfer {
   async function shareCards(includesPrivateNotes: boolean): Promise<void> {
     const season = getCurrentSeason();
     const content = formatCardsCsv(sortCards(getCards(), season), includesPrivateNotes);
-    await files.shareFile({ name: `robot-cards-${season}.csv`, mimeType: "text/csv", content });
+    // The receiving app may read a shared file much later, so private notes must not overwrite one.
+    const name = `robot-cards-${season}${includesPrivateNotes ? "-with-private-notes" : ""}.csv`;
+    await files.shareFile({ name, mimeType: "text/csv", content });
     setIsOpen(false);
   }
 

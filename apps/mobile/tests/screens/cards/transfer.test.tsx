@@ -45,6 +45,15 @@ test("an export includes private notes on request", async () => {
   expect(files.shareFile.mock.lastCall[0].content).toContain("Tips over");
 });
 
+test("an export with private notes has its own file name, so it never overwrites one without", async () => {
+  const files = await openTransferSheet([createCard(254, { privateNotes: "Tips over" })]);
+
+  await pressControl(/^Include private notes/, "switch");
+  await pressControl(/^Export 1 card/);
+
+  expect(files.shareFile.mock.lastCall[0].name).toBe("robot-cards-2027-with-private-notes.csv");
+});
+
 test("a failed export says so", async () => {
   const files = await openTransferSheet([createCard(254)]);
   files.shareFile.mockRejectedValue(new Error("ENOSPC"));
