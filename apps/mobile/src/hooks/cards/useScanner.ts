@@ -33,10 +33,13 @@ export function useScanner(receiveCard: (card: CardContent) => Promise<boolean>,
   }
 
   function handleScan(text: string): void {
+    const isBlocked = isPaused || isBusy.current;
+    // Recording a new code now would make it a repeat for as long as it stays in view.
+    if (isBlocked && !lastSeenMsByText.current.has(text)) return;
     const nowMs = Date.now();
     const isRepeat = nowMs - (lastSeenMsByText.current.get(text) ?? 0) < RESCAN_INTERVAL_MS;
     lastSeenMsByText.current.set(text, nowMs);
-    if (!isRepeat && !isPaused && !isBusy.current) void processCode(text);
+    if (!isRepeat && !isBlocked) void processCode(text);
   }
 
   return { problem, handleScan };

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { Base64 } from "js-base64";
 import { Linking } from "react-native";
 
@@ -83,6 +84,19 @@ test("a declined code that stays in view does not ask again", async () => {
 
   expect(screen.queryByRole("button", { name: "Replace card" })).toBeNull();
   expect((await readStoredCard("2027-254")).weightLb).toBe(108);
+});
+
+test("a code that comes into view during a question is scanned after the answer", async () => {
+  await storeCards([createCard(254, { weightLb: 108 })]);
+  const { app, scanText } = await openScanner();
+  const nextLink = createLink(createCard(971));
+  await scanText(createLink(createCard(254, { weightLb: 112 })));
+  await scanText(nextLink);
+
+  await pressControl("Keep the saved card");
+  await scanText(nextLink);
+
+  expect(app.getPathname()).toBe("/robot/2027-971");
 });
 
 test("an identical card opens without a question", async () => {
@@ -204,6 +218,15 @@ describe("a card link", () => {
     await pressControl("Save to my cards");
 
     expect(screen.getByLabelText("Robot name: Old becomes New")).toBeOnTheScreen();
+  });
+
+  test("that arrives while another is shown displays its own card", async () => {
+    await renderApp({ path: createPath(createCard(254, { robotName: "Undertow" })) });
+
+    await act(async () => router.navigate(createPath(createCard(971, { robotName: "Riptide" }))));
+    await advanceTime();
+
+    expect(screen.getByText("Riptide")).toBeOnTheScreen();
   });
 
   test("without a fragment gets a message", async () => {
