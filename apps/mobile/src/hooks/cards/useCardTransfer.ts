@@ -5,7 +5,7 @@ import type { FileService } from "@/services/files/fileService";
 import { useServices } from "@/services/services";
 import { getCards, saveCards } from "@/stores/cardStore";
 import { sortCards } from "@/utilities/cards/cardRows";
-import type { UnsavedCard } from "@/utilities/cards/cardSchema";
+import type { CardMap, UnsavedCard } from "@/utilities/cards/cardSchema";
 import { getCurrentSeason } from "@/utilities/cards/cardSeason";
 import { formatCardsCsv } from "@/utilities/cards/csvExport";
 import { FILE_PROBLEMS, type FileProblem, MAX_FILE_BYTES, readCsvTable } from "@/utilities/cards/csvTable";
@@ -17,10 +17,13 @@ const CSV_MIME_TYPES = ["text/*", "application/csv", "application/vnd.ms-excel",
 
 const SHARE_PROBLEM = "The file couldn't be shared. Free up some storage, then try again.";
 const SAVE_PROBLEM = "Some cards couldn't be saved. Free up some storage, then import the file again.";
+const STALE_PROBLEM = "Your cards changed during the review, so nothing was imported. Choose the file again.";
 
 export interface ImportPreview {
   fileName: string;
   plan: ImportPlan;
+  /** The saved cards that `plan` merges into. */
+  baseCards: CardMap;
 }
 
 export interface CardTransfer {
@@ -42,7 +45,8 @@ async function previewFile(files: FileService): Promise<ImportPreview | FileProb
   if (file.sizeBytes > MAX_FILE_BYTES) return { problem: FILE_PROBLEMS.tooLarge };
   const table = readCsvTable(await file.readBytes());
   if ("problem" in table) return table;
-  return { fileName: file.name, plan: planImport(table, getCards(), getCurrentSeason()) };
+  const baseCards = getCards();
+  return { fileName: file.name, plan: planImport(table, baseCards, getCurrentSeason()), baseCards };
 }
 
 /** The state of the export and import sheet. A toast would be behind it, so it shows its own problems. */
@@ -78,9 +82,11 @@ export function useCardTransfer(): CardTransfer {
   }
 
   async function storeCards(cards: UnsavedCard[]): Promise<void> {
-    if (!(await saveCards(cards))) {
+    // An alert or a card link can lead to the editor while the review stays open.
+    const isStale = preview?.baseCards !== getCards();
+    if (isStale || !(await saveCards(cards))) {
       setPreview(undefined);
-      setProblem(SAVE_PROBLEM);
+      setProblem(isStale ? STALE_PROBLEM : SAVE_PROBLEM);
       return;
     }
     setIsOpen(false);

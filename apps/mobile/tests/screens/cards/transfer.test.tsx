@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { Card } from "@/components/common/Card";
+import { saveCards } from "@/stores/cardStore";
 
 import { createCard, createPickedFile, pressControl, readStoredCard, storeCards } from "../../support/cards";
 import { renderApp } from "../../support/renderApp";
@@ -61,6 +62,16 @@ test("a failed export says so", async () => {
   await pressControl(/^Export 1 card/);
 
   expect(screen.getByRole("alert", { name: /couldn't be shared/ })).toBeOnTheScreen();
+});
+
+test("an import does not overwrite a card that was saved during the review", async () => {
+  await chooseFile(createPickedFile("Team,Weight\n254,112\n"));
+  await act(() => saveCards([createCard(254, { privateNotes: "Tips over" })]));
+
+  await pressControl("Import 1 card");
+
+  expect(screen.getByRole("alert", { name: /changed during the review/ })).toBeOnTheScreen();
+  expect((await readStoredCard("2027-254")).privateNotes).toBe("Tips over");
 });
 
 test("the preview lists what is new, changed and invalid, and saves nothing", async () => {
