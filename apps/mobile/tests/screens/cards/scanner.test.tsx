@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Base64 } from "js-base64";
-import { Linking } from "react-native";
+import { AccessibilityInfo, Linking } from "react-native";
 
 import { encodeCardLink } from "@/utilities/cards/cardPayload";
 
@@ -143,6 +143,14 @@ test.each([
   expect(Linking.openURL).not.toHaveBeenCalled();
   expect(app.getPathname()).toBe("/scan");
   expect(await readStoredCard("2027-254")).toBeUndefined();
+});
+
+test("a foreign code is announced to a screen reader", async () => {
+  const { scanText } = await openScanner();
+
+  await scanText("WIFI:S:Arena;;");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("That's not a robot card");
 });
 
 test("scanning continues after a foreign code", async () => {
