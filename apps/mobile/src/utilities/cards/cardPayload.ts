@@ -4,7 +4,7 @@ import { z } from "zod";
 
 import { type CardContent, cardContentSchema, createBlankCard } from "./cardSchema";
 
-export const MAX_LINK_BYTES = 1500;
+const MAX_LINK_BYTES = 1500;
 const PAYLOAD_VERSION = 1;
 
 /** `privateNotes` has no key, so it can neither leave nor arrive in a link. */

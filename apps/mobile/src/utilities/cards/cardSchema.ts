@@ -18,7 +18,7 @@ export const MEASUREMENT_FIELDS = Object.keys(MEASUREMENTS) as MeasurementField[
 
 /** In characters as a reader counts them: an emoji is one. */
 export const MAX_LENGTH = { robotName: 40, ability: 40, notes: 500, privateNotes: 2000 } as const;
-export const MAX_ABILITY_COUNT = 60;
+const MAX_ABILITY_COUNT = 60;
 
 const FIRST_SEASON = 1992;
 const LAST_SEASON = 2099;
