@@ -37,7 +37,7 @@ def list_jobs(services: Services) -> list[Job]:
 def list_push_jobs(push: PushServices) -> list[Job]:
     return [
         Job("Alert dispatch", timedelta(seconds=0.1), push.alert_dispatcher.dispatch_due_alerts),
-        Job("Live display pass", timedelta(seconds=0.2), push.live_displays.update_due_events),
+        Job("Live display pass", timedelta(seconds=0.1), push.live_displays.update_due_events),
         Job("Push retry", timedelta(seconds=0.5), push.call_queue.start_due_calls),
         Job("Push failure handling", timedelta(seconds=1), push.failures.flush),
     ]

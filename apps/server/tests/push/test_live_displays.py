@@ -60,6 +60,18 @@ async def test_change_that_the_display_does_not_show_sends_nothing(server, event
     assert list_events(gateway) == ["update"]
 
 
+async def test_call_of_a_followed_team_is_pushed(server, event, gateway, register):
+    await register()
+
+    event.set_status("Qualification 35", "Now queuing")
+    await server.poll()
+
+    assert [state.content.teams[0].match.status for state in gateway.states["activity"]] == [
+        "queuingSoon",
+        "nowQueuing",
+    ]
+
+
 async def test_stale_date_moves_every_five_minutes(server, gateway, register):
     await register(followed=[])
 
@@ -232,6 +244,18 @@ async def test_slow_token_delays_no_other_display(server, event, gateway, clock,
         await wait_until(lambda count=count: len(gateway.states["activity"]) == count)
 
     assert len(gateway.states["slow"]) == 1
+
+
+async def test_update_waits_until_due_alerts_are_being_sent(server, event, gateway, clock, register):
+    await register(enabled=["liveActivity", "calledToQueue"])
+    event.set_status("Qualification 35", "Now queuing")
+    await deliver_webhook(server.client, event, clock())
+    push = server.services.push
+
+    await push.live_displays.update_due_events()
+    assert len(push.call_queue.tasks) == 0
+    await server.run_jobs()
+    assert list_events(gateway) == ["update", "update"]
 
 
 async def test_every_batch_of_devices_is_updated(server, gateway, monkeypatch):

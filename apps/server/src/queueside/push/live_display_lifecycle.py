@@ -1,11 +1,15 @@
 """Which pushes bring one device's live display up to date."""
 
+import hashlib
+from collections.abc import Callable
 from datetime import datetime, timedelta
 from typing import NamedTuple
 
+from pydantic_core import to_json
+
 from queueside.devices.schemas import Platform
-from queueside.push.live_display_rules import MAX_IDLE_DURATION, LiveDisplayPhase
-from queueside.push.schemas import LiveDisplayEvent
+from queueside.push.live_display_rules import MAX_IDLE_DURATION, LiveDisplayPhase, ScheduleIndex
+from queueside.push.schemas import LiveDisplayContent, LiveDisplayEvent
 
 HEARTBEAT_INTERVAL = timedelta(minutes=5)
 # iOS freezes a Live Activity after 8 hours.
@@ -36,6 +40,22 @@ class DisplayDevice(NamedTuple):
 class DisplayPush(NamedTuple):
     event: LiveDisplayEvent
     token_value: str
+
+
+def create_content_hasher(index: ScheduleIndex) -> Callable[[LiveDisplayContent], str]:
+    """Return a hash function for contents built from `index`, whose shared parts it serializes only once."""
+    match_json = to_json(index.next_match)
+    team_jsons = {number: to_json(team) for number, team in index.teams.items()}
+
+    def hash_content(content: LiveDisplayContent) -> str:
+        parts = [
+            match_json,
+            *(team_jsons[team.number] for team in content.teams),
+            b"%d" % content.more_team_count,
+        ]
+        return hashlib.blake2b(b"".join(parts), digest_size=8).hexdigest()
+
+    return hash_content
 
 
 def get_update_token(device: DisplayDevice) -> str | None:

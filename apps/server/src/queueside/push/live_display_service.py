@@ -1,6 +1,5 @@
 """The fan-out of live display states to an event's devices."""
 
-import hashlib
 from datetime import datetime, timedelta
 from functools import partial
 from typing import NamedTuple
@@ -17,17 +16,19 @@ from queueside.push.gateway import PushGateway
 from queueside.push.live_display_lifecycle import (
     DisplayDevice,
     DisplayProgress,
+    create_content_hasher,
     get_update_token,
     plan_pushes,
 )
 from queueside.push.live_display_rules import ScheduleIndex, build_content, build_state, index_schedule
+from queueside.push.models import OutboxAlert
 from queueside.push.schemas import LiveDisplayContent, LiveDisplayEvent, LiveDisplayState, PushToken
 from queueside.schedule.schemas import Schedule
 
 # A pass without a new version finds the heartbeats, renewals and new registrations that are due.
 MAX_PASS_INTERVAL = timedelta(seconds=30)
 # Small enough that one batch holds neither the event loop nor its row locks for long.
-BATCH_SIZE = 500
+BATCH_SIZE = 1000
 PROGRESS_COLUMNS = [getattr(Device, name) for name in DisplayProgress._fields]
 EMPTY_CONTENT = LiveDisplayContent(match=None, teams=[], more_team_count=0)
 
@@ -87,6 +88,8 @@ class LiveDisplayService:
                     Event.display_pass_at <= now - MAX_PASS_INTERVAL,
                 ),
                 exists().where(Device.event_key == Event.key, Device.is_display_enabled),
+                # Alerts go first: they compete with the displays for the processor and the gateway.
+                ~exists().where(OutboxAlert.due_at <= now),
             )
             .order_by(Event.display_pass_at.nulls_first())
             .limit(1)
@@ -125,6 +128,7 @@ class LiveDisplayService:
         )
         states: list[tuple[PushToken, LiveDisplayState]] = []
         progress_rows = []
+        hash_content = create_content_hasher(index)
         async with self._sessions.begin() as session:
             rows = (await session.execute(query)).all()
             for device_id, followed, primary_team, apns_environment, *columns in rows[:BATCH_SIZE]:
@@ -147,7 +151,3 @@ class LiveDisplayService:
         for token, state in states:
             self._submit(token, state)
         return rows[BATCH_SIZE].id if len(rows) > BATCH_SIZE else None
-
-
-def hash_content(content: LiveDisplayContent) -> str:
-    return hashlib.blake2b(content.model_dump_json().encode(), digest_size=8).hexdigest()

@@ -17,7 +17,7 @@ from queueside.schedule.change_rules import find_new_announcements, find_status_
 from queueside.schedule.schemas import Schedule, StatusMessage, SubscribeMessage
 
 ROOM_PREFIX = "event:"
-BROADCAST_BATCH_SIZE = 200
+BROADCAST_BATCH_SIZE = 750
 MAX_MESSAGE_BYTES = 16 * 1024
 # Engine.IO's close and pong, or a message that holds Socket.IO's connect, disconnect or event.
 EXPECTED_FRAME_PATTERN = re.compile(r"[13]$|4[012]")
