@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { createMatch, createSchedule, EVENT_KEY } from "../support/factories";
 import { setAppState } from "../support/fakeDevice";
@@ -45,6 +46,17 @@ test("the offline bar appears on the third failed poll in a row", async () => {
   expect(screen.queryByText(OFFLINE_BAR)).toBeNull();
   await advanceTime(POLL_MS);
   expect(screen.getByText(OFFLINE_BAR)).toBeOnTheScreen();
+});
+
+test("a screen reader announces the offline bar", async () => {
+  const { services } = await renderSchedule();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await services.network.setHasNetwork(false);
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    [expect.stringMatching(OFFLINE_BAR)]
+  ]);
 });
 
 test("one good poll removes the offline bar", async () => {

@@ -7,6 +7,7 @@ import { RADIUS, SPACING } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
+import { useScreenReaderAnnouncement } from "./useScreenReaderAnnouncement";
 
 interface BannerProps {
   icon: LucideIcon;
@@ -18,6 +19,7 @@ export function Banner({ icon, message, tone = "warning" }: BannerProps): ReactN
   const styles = useStyles();
   const isWarning = tone === "warning";
   const color = isWarning ? "onBrightFill" : "text";
+  useScreenReaderAnnouncement(isWarning ? message : undefined);
   return (
     <View accessible role={isWarning ? "alert" : undefined} style={[styles.banner, styles[tone]]}>
       <Icon icon={icon} color={color} />

@@ -5,6 +5,7 @@ import { createThemedStyles, useColors } from "@/theme/theme";
 import { FONT, RADIUS, SPACING, TOUCH_TARGET } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
+import { useScreenReaderAnnouncement } from "./useScreenReaderAnnouncement";
 
 interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;
@@ -20,6 +21,7 @@ export function TextField({ label, unit, hint, error, style, ...inputProps }: Te
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  useScreenReaderAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>

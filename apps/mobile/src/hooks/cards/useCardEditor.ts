@@ -60,9 +60,11 @@ export function useCardEditor({ original, isOwn, defaultValues }: EditorTarget):
   async function saveAndLeave(card: UnsavedCard): Promise<void> {
     if (!(await saveCards([card]))) return;
     const hasNewId = originalId !== undefined && originalId !== getCardId(card);
-    if (hasNewId) await deleteCard(originalId);
+    const hasDeleteFailed = hasNewId && !(await deleteCard(originalId));
     const areNotesTruncated = encodeCardLink(card, apiUrl)?.areNotesTruncated;
-    showToast("success", "Card saved", areNotesTruncated ? TRUNCATED_NOTES_MESSAGE : undefined);
+    if (hasDeleteFailed)
+      showToast("error", "Card saved, but its old copy remains", "Open that card to delete it.");
+    else showToast("success", "Card saved", areNotesTruncated ? TRUNCATED_NOTES_MESSAGE : undefined);
     // The card's view, behind the editor, names the old id.
     guard.leaveScreen(hasNewId ? returnToCards : navigateBack);
   }

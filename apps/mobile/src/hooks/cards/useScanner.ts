@@ -1,10 +1,8 @@
 import { useRef, useState } from "react";
-import { AccessibilityInfo } from "react-native";
 
 import { useServices } from "@/services/services";
 import { decodeCardLink, type DecodeProblem } from "@/utilities/cards/cardPayload";
 import type { CardContent } from "@/utilities/cards/cardSchema";
-import { DECODE_PROBLEM_TEXTS } from "@/utilities/cards/cardText";
 
 /** A code counts as scanned again once it has been out of view for this long. */
 const RESCAN_INTERVAL_MS = 2000;
@@ -29,11 +27,7 @@ export function useScanner(receiveCard: (card: CardContent) => Promise<boolean>,
     const result = decodeCardLink(text);
     playHaptic(result.card ? "success" : "error");
     setProblem(result.problem);
-    if (result.problem) {
-      // Neither platform announces a view whose role is "alert".
-      AccessibilityInfo.announceForAccessibility(DECODE_PROBLEM_TEXTS[result.problem].title);
-      return;
-    }
+    if (result.problem) return;
     isBusy.current = true;
     isBusy.current = await receiveCard(result.card);
   }

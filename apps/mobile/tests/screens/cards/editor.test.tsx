@@ -230,3 +230,13 @@ test("a failed write is shown, and the editor keeps the text", async () => {
   expect(screen.getByText("Couldn't save to this device")).toBeOnTheScreen();
   expect(screen.getByLabelText("Team number")).toHaveDisplayValue("254");
 });
+
+test("when a renumbered card's old copy cannot be deleted, the user is told", async () => {
+  await openSavedCard(createCard(254));
+  await fillField("Team number", "255");
+  AsyncStorage.removeItem.mockRejectedValueOnce(new Error("Disk error"));
+
+  await pressControl("Save card");
+
+  expect(screen.getByText("Card saved, but its old copy remains")).toBeOnTheScreen();
+});
