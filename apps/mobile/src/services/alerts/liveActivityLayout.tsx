@@ -22,7 +22,7 @@ import type { LiveDisplayMatch, LiveDisplayState, LiveDisplayTeam } from "@/api/
 
 /**
  * Babel turns this function into a string that runs in the widget extension. Only @expo/ui's components and
- * modifiers exist there, so every constant and helper is declared inside it, and it cannot be split up.
+ * modifiers exist there, so every constant and function is declared inside it, and it cannot be split up.
  */
 export function renderLiveActivity(
   state: LiveDisplayState,

@@ -1,4 +1,4 @@
-"""Field types and helpers that the Nexus parsers share.
+"""Field types and functions that the Nexus parsers share.
 
 A malformed field becomes None and a malformed element is skipped, so neither costs the rest of a response.
 """
