@@ -9,10 +9,10 @@ const STAGES = [
 ];
 
 for (const { name, minute, panelText } of STAGES) {
-  test(`demo: ${name}`, async ({ captureScreenshots, page }) => {
+  test(`demo: ${name}`, async ({ captureScreenshots, openApp, page }) => {
     const startedAtMs = Date.now();
     await page.clock.setFixedTime(startedAtMs);
-    await page.goto("/");
+    await openApp({ event: null });
     await page.getByRole("button", { name: /Demo event/ }).click();
     await expect(page.getByTestId("queue-panel")).toBeVisible();
 

@@ -38,6 +38,14 @@ test("schedule with no followed team", async ({ captureScreenshots, openApp, pag
   await captureScreenshots("schedule-followed-empty");
 });
 
+test("schedule with a long event name", async ({ captureScreenshots, event, openApp, page }) => {
+  event.listing.name = "Lakeshore State Championship presented by the Makers Foundation, Aurora Division";
+  await event.updateMatch("Qualification 18", { redTeams: ["10978", "10214", "11302"] });
+  await openApp({ primaryTeam: 10978 });
+  await waitForText(page, "Starts in");
+  await captureScreenshots("schedule-long-name");
+});
+
 test("schedule offline", async ({ captureScreenshots, network, openApp, page }) => {
   await openApp({ primaryTeam: TEAM });
   await waitForText(page, "Queue in");

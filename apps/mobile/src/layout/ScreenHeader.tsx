@@ -30,6 +30,7 @@ export function ScreenHeader({ title, subtitle, hasBackButton, actions }: Screen
           variant={hasBackButton || isLongTitle ? "section" : "title"}
           role="heading"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
         >
           {title}
         </AppText>

@@ -13,6 +13,7 @@ import { navigateBack } from "@/layout/navigateBack";
 import { Screen } from "@/layout/Screen";
 import { ScreenHeader } from "@/layout/ScreenHeader";
 import { ScrollContent } from "@/layout/ScrollContent";
+import { useLayout } from "@/layout/useLayout";
 import { useActiveEvent } from "@/providers/ActiveEventProvider";
 
 function MatchMissing(): ReactNode {
@@ -30,13 +31,14 @@ function MatchMissing(): ReactNode {
 export function MatchScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const match = useScheduleItems().find((item) => item.id === id && item.kind === "match");
+  const { isLargeText } = useLayout();
   if (!useActiveEvent()) return <Redirect href="/events" />;
 
   return (
     <Screen footer={match && <OpenBoardButton matchId={match.id} />}>
       <ScreenHeader
         hasBackButton
-        title={match?.label ?? "Match"}
+        title={(isLargeText ? match?.shortLabel : match?.label) ?? "Match"}
         actions={match && <StatusChip status={match.status} />}
       />
       <ConnectionBanner />

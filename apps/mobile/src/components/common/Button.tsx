@@ -52,6 +52,7 @@ export function Button({ variant = "filled", size = "regular", ...props }: Butto
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

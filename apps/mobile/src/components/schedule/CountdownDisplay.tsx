@@ -44,7 +44,7 @@ export function CountdownDisplay({ summary }: { summary: MatchSummary }): ReactN
 const styles = StyleSheet.create({
   digits: { fontVariant: ["tabular-nums"] },
   // A nested text's line height would apply to the whole line on iOS.
-  unit: { lineHeight: undefined },
+  unit: { lineHeight: undefined, letterSpacing: 1 },
   words: { paddingVertical: SPACING.md },
   narrowDigits: { fontSize: 42 },
   narrowWords: { fontSize: 22 }

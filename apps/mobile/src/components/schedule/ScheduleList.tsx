@@ -11,8 +11,8 @@ import { ListHeading } from "@/components/common/ListHeading";
 import { usePullToRefresh } from "@/hooks/app/usePullToRefresh";
 import { useRefresh } from "@/hooks/events/useResource";
 import { useScheduleRows } from "@/hooks/schedule/useScheduleRows";
-import { useEventResources } from "@/providers/ActiveEventProvider";
-import { useTeamColors } from "@/stores/selectionStore";
+import { useActiveEvent, useEventResources } from "@/providers/ActiveEventProvider";
+import { startDemo, useTeamColors } from "@/stores/selectionStore";
 import { SPACING } from "@/theme/tokens";
 import type { ScheduleFilter, ScheduleRow } from "@/utilities/schedule/scheduleRows";
 
@@ -28,6 +28,7 @@ interface ScheduleListProps {
 }
 
 function EmptyList({ filter }: { filter: ScheduleFilter }): ReactNode {
+  const isDemo = useActiveEvent()?.isDemo;
   return filter === "followed" ? (
     <EmptyState
       icon={Star}
@@ -36,7 +37,12 @@ function EmptyList({ filter }: { filter: ScheduleFilter }): ReactNode {
       action={{ label: "Follow teams", onPress: () => router.push("/followed-teams") }}
     />
   ) : (
-    <EmptyState icon={CircleCheck} title="All caught up" message="Every published match has been played." />
+    <EmptyState
+      icon={CircleCheck}
+      title="All caught up"
+      message="Every published match has been played."
+      action={isDemo ? { label: "Restart the demo", onPress: startDemo } : undefined}
+    />
   );
 }
 
