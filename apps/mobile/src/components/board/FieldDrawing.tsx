@@ -5,7 +5,7 @@ import { getField } from "@/seasons/fields";
 import { COLORS } from "@/theme/colors";
 import {
   FIELD_MARGIN,
-  fieldToContent,
+  convertFieldToContent,
   getContentBounds,
   getFieldTransform
 } from "@/utilities/board/fieldView";
@@ -48,7 +48,7 @@ export const FieldDrawing = memo(function FieldDrawing({ fieldId, rotation }: Fi
       </G>
       {!imageKey && (
         <SvgLabel
-          {...fieldToContent(view, { x: width / 2 - NAME_OFFSET.x, y: height - NAME_OFFSET.y })}
+          {...convertFieldToContent(view, { x: width / 2 - NAME_OFFSET.x, y: height - NAME_OFFSET.y })}
           text={field.name}
           fontSize={LABEL_FONT_SIZE}
           color={FIELD_COLORS.neutral}
@@ -59,7 +59,7 @@ export const FieldDrawing = memo(function FieldDrawing({ fieldId, rotation }: Fi
         return (
           <SvgLabel
             key={station.id}
-            {...fieldToContent(view, getAlliancePoint(field, station.alliance, bluePoint))}
+            {...convertFieldToContent(view, getAlliancePoint(field, station.alliance, bluePoint))}
             text={formatShortStation(station)}
             fontSize={LABEL_FONT_SIZE}
             color={COLORS.dark[`${station.alliance}Text`]}

@@ -5,7 +5,7 @@ import type { BoardEditor } from "@/hooks/board/useBoardEditor";
 import { useServices } from "@/services/services";
 import type { Phase } from "@/utilities/board/board";
 import {
-  fieldToContent,
+  convertFieldToContent,
   type FieldView,
   getContentBounds,
   getFieldTransform
@@ -44,7 +44,7 @@ export function PhasePicture({ editor, phase, fieldView }: PhasePictureProps): R
         <StrokePaths strokes={strokes} />
       </G>
       {STATIONS.map((station) => {
-        const { x, y } = fieldToContent(fieldView, getTokenPosition(field, positions, station));
+        const { x, y } = convertFieldToContent(fieldView, getTokenPosition(field, positions, station));
         return (
           <G key={station.id} transform={`translate(${x} ${y}) scale(${ROBOT_SIZE / TOKEN_FACE_SIZE})`}>
             <TokenFace station={station} team={getStationTeam(match, board.lineups, station)} />

@@ -5,7 +5,7 @@ import Svg from "react-native-svg";
 
 import type { LiveInput } from "@/hooks/board/useBoardGestures";
 import type { Viewport } from "@/hooks/viewport/useViewport";
-import { clampToField, fieldToContent, type FieldView } from "@/utilities/board/fieldView";
+import { clampToField, convertFieldToContent, type FieldView } from "@/utilities/board/fieldView";
 import { rotatePoint, roundPoint } from "@/utilities/board/geometry";
 import { TOKEN_INSET } from "@/utilities/board/interaction";
 import { formatStation, type Station } from "@/utilities/board/stations";
@@ -65,7 +65,7 @@ export function RobotToken({
         livePosition = interaction.position;
       }
     }
-    const center = toViewPoint(layout, camera.get(), fieldToContent(fieldView, livePosition));
+    const center = toViewPoint(layout, camera.get(), convertFieldToContent(fieldView, livePosition));
     return { transform: [{ translateX: center.x - size / 2 }, { translateY: center.y - size / 2 }] };
   });
 

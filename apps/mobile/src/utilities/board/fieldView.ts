@@ -34,17 +34,17 @@ export function getContentBounds(view: FieldView): Bounds {
   return { x: -width / 2, y: -height / 2, width, height };
 }
 
-/** The SVG equivalent of `fieldToContent`. */
+/** The SVG equivalent of `convertFieldToContent`. */
 export function getFieldTransform(view: FieldView): string {
   return `rotate(${view.rotation}) translate(${-view.width / 2} ${-view.height / 2})`;
 }
 
-export function fieldToContent(view: FieldView, point: Point): Point {
+export function convertFieldToContent(view: FieldView, point: Point): Point {
   "worklet";
   return rotatePoint({ x: point.x - view.width / 2, y: point.y - view.height / 2 }, view.rotation);
 }
 
-export function contentToField(view: FieldView, point: Point): Point {
+export function convertContentToField(view: FieldView, point: Point): Point {
   "worklet";
   const { x, y } = rotatePoint(point, -view.rotation);
   return { x: x + view.width / 2, y: y + view.height / 2 };

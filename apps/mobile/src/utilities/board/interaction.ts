@@ -9,7 +9,7 @@ import {
   zoomCamera
 } from "@/utilities/viewport/viewport";
 
-import { clampToField, contentToField, fieldToContent, type FieldView } from "./fieldView";
+import { clampToField, convertContentToField, convertFieldToContent, type FieldView } from "./fieldView";
 import { getDistance, interpolatePoint } from "./geometry";
 import type { Station } from "./stations";
 
@@ -51,9 +51,9 @@ function isBeyondSlop(pointer: Pointer): boolean {
   return getDistance(pointer, pointer.start) > TAP_SLOP;
 }
 
-function viewToField(context: InteractionContext, camera: Camera, viewPoint: Point): Point {
+function convertViewToField(context: InteractionContext, camera: Camera, viewPoint: Point): Point {
   "worklet";
-  return contentToField(context.fieldView, toContentPoint(context.layout, camera, viewPoint));
+  return convertContentToField(context.fieldView, toContentPoint(context.layout, camera, viewPoint));
 }
 
 /** The token under `pointer`. Of overlapping tokens, the one whose center is nearest. */
@@ -66,7 +66,11 @@ function findToken(
   let nearestToken;
   let nearestDistance = context.tokenSize / 2;
   for (const token of context.tokens) {
-    const center = toViewPoint(context.layout, camera, fieldToContent(context.fieldView, token.position));
+    const center = toViewPoint(
+      context.layout,
+      camera,
+      convertFieldToContent(context.fieldView, token.position)
+    );
     const distance = Math.max(Math.abs(center.x - pointer.x), Math.abs(center.y - pointer.y));
     if (distance <= nearestDistance) [nearestToken, nearestDistance] = [token, distance];
   }
@@ -80,7 +84,7 @@ export function startInteraction(
   draws: boolean
 ): Interaction {
   "worklet";
-  const point = viewToField(context, camera, viewPoint);
+  const point = convertViewToField(context, camera, viewPoint);
   const token = findToken(context, camera, viewPoint);
   if (token) {
     const offset = { x: token.position.x - point.x, y: token.position.y - point.y };
@@ -113,7 +117,7 @@ export function moveInteraction(
   "worklet";
   const [pointer] = after;
   if (!pointer) return { interaction, camera };
-  const point = viewToField(context, camera, pointer);
+  const point = convertViewToField(context, camera, pointer);
   if (interaction.kind === "stroke") {
     const points = [...interaction.points, clampToField(context.fieldView, point, 0)];
     return { interaction: { ...interaction, points }, camera };

@@ -45,11 +45,11 @@ def serve_cached_schedules(schedule_service: ScheduleService, http_app: ASGIApp)
     These reads are nearly all of the traffic, and routing them costs several times more than answering them.
     """
 
-    async def app(scope: Scope, receive: Receive, send: Send) -> None:
+    async def dispatch_request(scope: Scope, receive: Receive, send: Send) -> None:
         path_match = scope.get("method") == "GET" and SCHEDULE_PATH_PATTERN.fullmatch(scope["path"])
         if path_match and (snapshot := schedule_service.read_current_snapshot(path_match[1])):
             await snapshot.body.build_response(Request(scope), snapshot.headers)(scope, receive, send)
         else:
             await http_app(scope, receive, send)
 
-    return app
+    return dispatch_request

@@ -61,13 +61,13 @@ class SocketServer:
         """Return an app that serves WebSocket connections and passes everything else to `http_app`."""
         socket_app = socketio.ASGIApp(self.server, http_app)
 
-        async def app(scope: Scope, receive: Receive, send: Send) -> None:
+        async def dispatch_request(scope: Scope, receive: Receive, send: Send) -> None:
             if scope["type"] == "websocket":
                 await socket_app(scope, skip_unexpected_frames(receive), send)
             else:
                 await http_app(scope, receive, send)
 
-        return app
+        return dispatch_request
 
     def accept_subscriptions(self, load_event: Callable[[str], Awaitable[object]]) -> None:
         """`load_event` starts the polling of the event key that it receives."""
