@@ -46,7 +46,7 @@ class BackgroundTasks:
         return list(self._tasks)
 
     def start(self, key: str, operation: Awaitable[None]) -> None:
-        self._tasks[key] = asyncio.create_task(self._run(key, operation))
+        self._tasks[key] = asyncio.create_task(self._run_operation(key, operation))
 
     async def wait_for_key(self, key: str, timeout_seconds: float) -> None:
         """Wait for the task of `key`, if any. It keeps running after `timeout_seconds`."""
@@ -65,7 +65,7 @@ class BackgroundTasks:
                 task.cancel()
             await asyncio.wait(tasks)
 
-    async def _run(self, key: str, operation: Awaitable[None]) -> None:
+    async def _run_operation(self, key: str, operation: Awaitable[None]) -> None:
         try:
             with log_failure(self._operation_name):
                 await operation

@@ -50,7 +50,7 @@ async def maintain_caches(services: Services) -> None:
             cache.mark_read(event_key)
     # This covers a LISTEN connection that has died unnoticed. When it raises, nothing is evicted, because
     # memory then holds the only readable copy.
-    await cache.reload(cache.get_keys())
+    await cache.reload_snapshots(cache.get_keys())
     cache.evict_idle_events()
     services.pits.evict_idle_events()
 

@@ -19,11 +19,11 @@ def create_devices_router(device_service: DeviceService, rate_limiter: RateLimit
         "/devices", dependencies=[Depends(limit_rate)], responses=document_errors(400, 404, 413, 429)
     )
     async def register_device(registration: DeviceRegistration) -> RegistrationResult:
-        return await device_service.register(registration)
+        return await device_service.register_device(registration)
 
     @router.delete("/devices/{deviceId}", status_code=204)
     async def delete_device(device_id: Annotated[UUID, Path(alias="deviceId")]) -> None:
         """Succeeds also for an unknown id, so that the response reveals nothing about other devices."""
-        await device_service.delete(device_id)
+        await device_service.unregister_device(device_id)
 
     return router

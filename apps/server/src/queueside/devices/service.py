@@ -35,7 +35,7 @@ class DeviceService:
         self._sessions = sessions
         self._clock = clock
 
-    async def register(self, registration: DeviceRegistration) -> RegistrationResult:
+    async def register_device(self, registration: DeviceRegistration) -> RegistrationResult:
         try:
             # Alerts are differences between snapshots, so the device needs a current one to start from.
             await self._schedule_service.get_snapshot(registration.event_key)
@@ -59,7 +59,7 @@ class DeviceService:
             self._push.register_device(registration)
         return RegistrationResult(push_available=self._push is not None and self._push.is_available())
 
-    async def delete(self, device_id: UUID) -> None:
+    async def unregister_device(self, device_id: UUID) -> None:
         async with self._sessions.begin() as session:
             running_display = find_running_display(await delete_device(session, Device.id == device_id))
         if self._push and running_display:

@@ -104,12 +104,14 @@ class AlertDispatcher:
                 continue
             if push_token and event_key == payload.event_key and payload.expires_at > now:
                 token = PushToken(platform=platform, value=push_token, apns_environment=apns_environment)
-                self.tasks.start(str(alert_id), self._send(alert_id, token, payload, failure_count))
+                self.tasks.start(str(alert_id), self._send_alert(alert_id, token, payload, failure_count))
             else:
                 self._outcomes[alert_id] = None
         return len(rows)
 
-    async def _send(self, alert_id: int, token: PushToken, payload: AlertPayload, failure_count: int) -> None:
+    async def _send_alert(
+        self, alert_id: int, token: PushToken, payload: AlertPayload, failure_count: int
+    ) -> None:
         call = partial(self._gateway.send, token, payload)
         retry_delay = await attempt_call(call, token.value, failure_count, self._failures)
         self._outcomes[alert_id] = self._clock() + retry_delay if retry_delay else None

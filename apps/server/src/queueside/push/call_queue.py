@@ -29,19 +29,19 @@ class GatewayCallQueue:
 
     def submit(self, key: str, token_value: str | None, call: GatewayCall) -> None:
         self._pending_calls[key] = PendingCall(token_value, call, self._clock())
-        self._start(key)
+        self._start_attempt(key)
 
     async def start_due_calls(self) -> None:
         now = self._clock()
         for key, pending in self._pending_calls.items():
             if pending.due_at <= now:
-                self._start(key)
+                self._start_attempt(key)
 
-    def _start(self, key: str) -> None:
+    def _start_attempt(self, key: str) -> None:
         if key not in self.tasks:
-            self.tasks.start(key, self._attempt(key))
+            self.tasks.start(key, self._run_attempt(key))
 
-    async def _attempt(self, key: str) -> None:
+    async def _run_attempt(self, key: str) -> None:
         async with self._semaphore:
             pending = self._pending_calls[key]
             delay = await attempt_call(

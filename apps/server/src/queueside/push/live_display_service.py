@@ -69,11 +69,11 @@ class LiveDisplayService:
                 first_id = await self._update_batch(schedule.event_key, index, data_as_of, first_id)
 
     def end_display(self, display: RunningDisplay) -> None:
-        self._submit(
+        self._submit_state(
             display.token, build_state(LiveDisplayEvent.END, display.event_key, EMPTY_CONTENT, self._clock())
         )
 
-    def _submit(self, token: PushToken, state: LiveDisplayState) -> None:
+    def _submit_state(self, token: PushToken, state: LiveDisplayState) -> None:
         call = partial(self._gateway.update_live_activity, token, state)
         self._call_queue.submit(f"display:{token.value}", token.value, call)
 
@@ -149,5 +149,5 @@ class LiveDisplayService:
                 await session.execute(update(Device).where(Device.id == values.c.id).values(new_values))
 
         for token, state in states:
-            self._submit(token, state)
+            self._submit_state(token, state)
         return rows[BATCH_SIZE].id if len(rows) > BATCH_SIZE else None

@@ -41,11 +41,11 @@ class CachedResource(Generic[ValueT]):
     async def refresh_if_due(self) -> None:
         """Wait for the first value without limit, and for a later one only briefly."""
         if self._fetch_task is None and self.is_due():
-            self._fetch_task = asyncio.create_task(self._refresh())
+            self._fetch_task = asyncio.create_task(self._refresh_value())
         if self._fetch_task:
             await asyncio.wait([self._fetch_task], timeout=REFRESH_WAIT_SECONDS if self.revision else None)
 
-    async def _refresh(self) -> None:
+    async def _refresh_value(self) -> None:
         delay = RETRY_DELAY
         try:
             self.value = await self._fetch()

@@ -47,11 +47,11 @@ class NexusClient:
         await self._client.aclose()
 
     async def fetch_events(self) -> list[EventSummary]:
-        return await self._fetch("/events", parse_events) or []
+        return await self._fetch_resource("/events", parse_events) or []
 
     async def fetch_event_status(self, event_key: str) -> SourceEventStatus:
         path = build_event_path(event_key)
-        status = await self._fetch(path, parse_event_status)
+        status = await self._fetch_resource(path, parse_event_status)
         if status is None:
             raise QueueSourceError(f"GET {path}: HTTP 404")
         if status.event_key != event_key:
@@ -59,18 +59,18 @@ class NexusClient:
         return status
 
     async def fetch_team_numbers(self, event_key: str) -> list[int]:
-        return await self._fetch(f"{build_event_path(event_key)}/teams", parse_team_numbers) or []
+        return await self._fetch_resource(f"{build_event_path(event_key)}/teams", parse_team_numbers) or []
 
     async def fetch_pit_addresses(self, event_key: str) -> dict[int, str]:
-        return await self._fetch(f"{build_event_path(event_key)}/pits", parse_pit_addresses) or {}
+        return await self._fetch_resource(f"{build_event_path(event_key)}/pits", parse_pit_addresses) or {}
 
     async def fetch_pit_map(self, event_key: str) -> PitMap | None:
-        return await self._fetch(f"{build_event_path(event_key)}/map", parse_pit_map)
+        return await self._fetch_resource(f"{build_event_path(event_key)}/map", parse_pit_map)
 
     async def fetch_inspections(self, event_key: str) -> dict[int, SourceInspection] | None:
-        return await self._fetch(f"{build_event_path(event_key)}/inspection", parse_inspections)
+        return await self._fetch_resource(f"{build_event_path(event_key)}/inspection", parse_inspections)
 
-    async def _fetch(self, path: str, parse: Callable[[object], ValueT]) -> ValueT | None:
+    async def _fetch_resource(self, path: str, parse: Callable[[object], ValueT]) -> ValueT | None:
         """Return None for 404, which is how Nexus reports that a resource has no data."""
         try:
             # httpx times each read separately, so only an outer timeout stops a body that trickles.

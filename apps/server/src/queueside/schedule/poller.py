@@ -53,7 +53,7 @@ class Poller:
         async with self._sessions.begin() as session:
             claimed_rows = (await session.execute(claim.returning(Event.key, Event.failure_count))).all()
         for event_key, failure_count in claimed_rows:
-            self.tasks.start(event_key, self._poll(event_key, failure_count))
+            self.tasks.start(event_key, self._poll_event(event_key, failure_count))
 
     def _build_due_condition(self, now: datetime) -> ColumnElement[bool]:
         is_read = Event.key.in_(self._cache.get_recently_read_keys())
@@ -72,7 +72,7 @@ class Poller:
             & (Event.retry_at.is_(None) | (Event.retry_at <= now))
         )
 
-    async def _poll(self, event_key: str, failure_count: int) -> None:
+    async def _poll_event(self, event_key: str, failure_count: int) -> None:
         try:
             await self._writer.apply_status(await self._source.fetch_event_status(event_key))
         except QueueSourceError as error:

@@ -59,7 +59,7 @@ class ScheduleService:
     async def _resume_polling(self, event_key: str) -> None:
         await self._event_service.ensure_stored(event_key)
         self._cache.mark_read(event_key)
-        await self._cache.reload([event_key])
+        await self._cache.reload_snapshots([event_key])
         await self._poller.start_due_polls()
         await self._poller.tasks.wait_for_key(event_key, REFRESH_WAIT_SECONDS)
         if self._cache.get_snapshot(event_key) is None:
@@ -77,4 +77,4 @@ class ScheduleService:
                         if not await session.scalar(is_pending):
                             break
                     await asyncio.sleep(FIRST_POLL_CHECK_INTERVAL_SECONDS)
-        await self._cache.reload([event_key])
+        await self._cache.reload_snapshots([event_key])

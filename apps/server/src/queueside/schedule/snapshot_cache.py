@@ -59,7 +59,7 @@ class SnapshotCache:
             del self._read_times[event_key]
             self._snapshots.pop(event_key, None)
 
-    async def reload(self, event_keys: Iterable[str]) -> None:
+    async def reload_snapshots(self, event_keys: Iterable[str]) -> None:
         """Read those of `event_keys` that this process caches from the database."""
         cached_keys = [event_key for event_key in event_keys if event_key in self._read_times]
         if not cached_keys:
@@ -71,11 +71,11 @@ class SnapshotCache:
             if schedule_json and data_as_of:
                 cached = self._snapshots.get(event_key)
                 if cached and cached.schedule.version == version:
-                    await self.update(cached.schedule, data_as_of)
+                    await self.store_snapshot(cached.schedule, data_as_of)
                 else:
-                    await self.update(Schedule.model_validate_json(schedule_json), data_as_of)
+                    await self.store_snapshot(Schedule.model_validate_json(schedule_json), data_as_of)
 
-    async def update(self, schedule: Schedule, data_as_of: datetime) -> None:
+    async def store_snapshot(self, schedule: Schedule, data_as_of: datetime) -> None:
         """Store `schedule` unless it is older than the cached one, since concurrent reloads can reorder."""
         event_key = schedule.event_key
         cached = self._snapshots.get(event_key)

@@ -23,7 +23,7 @@ async def listen_for_snapshots(database_url: str, cache: SnapshotCache) -> None:
             ) as connection:
                 await connection.execute(f"LISTEN {SNAPSHOT_CHANNEL}")
                 # Notifications that were sent while no connection listened are lost.
-                await cache.reload(cache.get_keys())
+                await cache.reload_snapshots(cache.get_keys())
                 async for notification in connection.notifies():
-                    await cache.reload([notification.payload])
+                    await cache.reload_snapshots([notification.payload])
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)

@@ -59,7 +59,7 @@ class SnapshotWriter:
             event.data_as_of = status.data_as_of
             await session.execute(select(func.pg_notify(SNAPSHOT_CHANNEL, event.key)))
 
-        await self._cache.update(schedule, status.data_as_of)
+        await self._cache.store_snapshot(schedule, status.data_as_of)
 
 
 def select_schedule(stored: Schedule | None, candidate: Schedule) -> Schedule:

@@ -94,16 +94,16 @@ class SocketServer:
         async with self._broadcast_lock:
             if changes := find_status_changes(previous, current):
                 message = StatusMessage(event_key=current.event_key, version=current.version, changes=changes)
-                await self._emit(current.event_key, "status", message)
+                await self._emit_message(current.event_key, "status", message)
             for announcement in find_new_announcements(previous, current):
-                await self._emit(current.event_key, "announcement", announcement)
+                await self._emit_message(current.event_key, "announcement", announcement)
 
     def _list_subscribers(self, event_key: str) -> list[str]:
         return [
             session_id for session_id, _ in self.server.manager.get_participants("/", ROOM_PREFIX + event_key)
         ]
 
-    async def _emit(self, event_key: str, name: str, message: ApiModel) -> None:
+    async def _emit_message(self, event_key: str, name: str, message: ApiModel) -> None:
         """Emit in batches, because one emit to thousands of sockets would stall every read until it ends."""
         payload = message.model_dump(mode="json")
         session_ids = self._list_subscribers(event_key)
