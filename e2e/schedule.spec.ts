@@ -175,3 +175,25 @@ test("acceptance 12: in airplane mode from the first launch, a demo match advanc
   }
   await expect(page.getByText(OFFLINE_BAR)).toBeHidden();
 });
+
+for (const locale of ["en-US", "de-DE"]) {
+  test.describe(locale, () => {
+    test.use({ locale, viewport: { width: 360, height: 740 } });
+
+    test("three five-digit teams fit one line at 360 pt, without separators", async ({
+      event,
+      openApp,
+      page
+    }) => {
+      await event.updateMatch("Qualification 18", { redTeams: ["10978", "10556", "11302"] });
+      await openApp();
+
+      const row = getMatchRow(page, "Qualification 18");
+      const firstTeam = await row.getByText("10978", { exact: true }).boundingBox();
+      const lastTeam = await row.getByText("11302", { exact: true }).boundingBox();
+
+      expect(lastTeam?.y).toBe(firstTeam?.y);
+      await expect(row.getByText("11302", { exact: true })).toBeInViewport({ ratio: 1 });
+    });
+  });
+}

@@ -20,4 +20,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { testTimeout: 120_000, projects: ["ios", "android"].map(createProject) };
+// With a cold cache, the first screen test transforms the whole app.
+module.exports = { testTimeout: 300_000, projects: ["ios", "android"].map(createProject) };

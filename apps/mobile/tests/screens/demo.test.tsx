@@ -88,15 +88,18 @@ test("days later, the demo is a finished event", async () => {
   expect(getPanel()).toHaveTextContent(/No more matches/);
 });
 
-test("restarting a finished demo returns to its first minute", async () => {
-  const app = await launchDemo();
-  jest.setSystemTime(Date.now() + 5 * DAY_MS);
-  await app.relaunch("/settings");
+test.each(["/", "/settings"])(
+  "restarting a finished demo from %s returns to its first minute",
+  async (path) => {
+    const app = await launchDemo();
+    jest.setSystemTime(Date.now() + 5 * DAY_MS);
+    await app.relaunch(path);
 
-  await pressButton("Restart the demo");
+    await pressButton("Restart the demo");
 
-  expect(getPanel()).toHaveTextContent(/Qualification 10.*Queuing soon/);
-});
+    expect(getPanel()).toHaveTextContent(/Qualification 10.*Queuing soon/);
+  }
+);
 
 test("leaving the demo restores the real event and followed teams", async () => {
   await renderApp({ path: "/settings", items: [createMatch(1)], primaryTeam: 101, followedTeams: [105] });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createMatch, createSchedule, createTeam } from "../support/factories";
+import { PHONE } from "../support/fakeDevice";
 import { FakeServer } from "../support/fakeServer";
 import { advanceTime, renderApp } from "../support/renderApp";
 
@@ -53,4 +54,10 @@ test("after a cold start on a match, Back leads to the schedule", async () => {
   await advanceTime();
 
   expect(app.getPathname()).toBe("/");
+});
+
+test("at 200% text size the title is the short label, which fits beside the status", async () => {
+  await renderApp({ path: "/match/q1", items: [createMatch(1)], window: { ...PHONE, fontScale: 2 } });
+
+  expect(screen.getByRole("heading", { name: "Q1" })).toBeOnTheScreen();
 });

@@ -54,7 +54,7 @@ export function MatchPanel({ summary }: { summary: MatchSummary }): ReactNode {
         {assignment && <BumperBadge assignment={assignment} />}
       </View>
       <Divider />
-      <View style={styles.row}>
+      <View style={[styles.row, styles.footerRow]}>
         <AppText variant="detail" color="textSecondary">
           {match.estStartTime
             ? `Start ${formatter.formatTimeWithDay(match.estStartTime, nowMs)}`
@@ -82,5 +82,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.xs
   },
+  footerRow: { columnGap: SPACING.md },
   mainRow: { alignItems: "flex-end" }
 });
