@@ -125,6 +125,24 @@ test("the zoomed map is rasterized at its displayed size", async ({ openApp, pag
     .toBeCloseTo(1);
 });
 
+test("an animated zoom is rasterized at its final size before the animation ends", async ({
+  openApp,
+  page
+}) => {
+  await page.clock.install();
+  await openApp({ path: "/pits" });
+  await waitForFittedPit(page);
+  await page.clock.pauseAt(Date.now() + 5000);
+  const svg = getMap(page).locator("svg").first();
+  const getRasterWidth = async () => Number(await svg.getAttribute("width"));
+  const fittedWidth = await getRasterWidth();
+
+  await page.getByRole("button", { name: "Zoom in" }).click();
+  await page.clock.runFor(250);
+
+  await expect.poll(async () => (await getRasterWidth()) / fittedWidth).toBeCloseTo(1.7, 1);
+});
+
 test("Fit the map undoes Zoom in", async ({ openApp, page }) => {
   await openApp({ path: "/pits" });
   const { width } = await waitForFittedPit(page);

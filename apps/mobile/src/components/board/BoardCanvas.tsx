@@ -56,7 +56,7 @@ export function BoardCanvas({ editor, tools, rotation, onTokenPress }: BoardCanv
       fingerDraws: fingerMode === "draw",
       stylusDraws: pencilDraws
     },
-    viewport.camera,
+    viewport,
     useInteractionHandler(editor, tools, onTokenPress)
   );
 

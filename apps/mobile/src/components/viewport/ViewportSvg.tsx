@@ -22,7 +22,7 @@ interface ViewportSvgProps {
  *
  * react-native-svg rasterizes on the CPU into a bitmap of its view's size. An animated group would therefore
  * redraw every element in each frame, and a scaled view would blur. Instead the UI thread moves the existing
- * bitmap, and the visible region is rasterized again, at the screen's resolution, when the camera stops.
+ * bitmap, and the visible region is rasterized again, at the screen's resolution, for `useRenderedCamera`.
  * Any change to a child redraws the whole layer, so put elements that animate in a layer of their own.
  */
 export function ViewportSvg({ viewport, children }: ViewportSvgProps): ReactNode {

@@ -10,6 +10,7 @@ import {
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import type { Viewport } from "@/hooks/viewport/useViewport";
 import type { Interaction, InteractionContext } from "@/utilities/board/interaction";
 import {
   IDLE_INPUT,
@@ -18,7 +19,6 @@ import {
   isStylusInFingerGesture,
   reduceInput
 } from "@/utilities/board/pointerInput";
-import type { Camera } from "@/utilities/viewport/viewport";
 
 /** An iOS recognizer holds one type of pointer at a time, so it must release a stylus to receive the palm. */
 const HAS_EXCLUSIVE_POINTER_TYPE = Platform.OS === "ios";
@@ -32,7 +32,7 @@ export interface LiveInput {
 /** Runs `reduceInput` on the UI thread. React hears of an interaction once, through `onFinish`. */
 export function useBoardGestures(
   context: InteractionContext,
-  camera: SharedValue<Camera>,
+  { camera, setCamera }: Viewport,
   onFinish: (interaction: Interaction, endMs: number) => void
 ): LiveInput & { gesture: ComposedGesture } {
   const input = useSharedValue(IDLE_INPUT);
@@ -50,7 +50,7 @@ export function useBoardGestures(
     "worklet";
     const step = reduceInput(context, { input: input.get(), camera: camera.get() }, event);
     input.set(step.input);
-    if (step.camera !== camera.get()) camera.set(step.camera);
+    if (step.camera !== camera.get()) setCamera(step.camera);
     if (step.finished) {
       uncommitted.set(step.finished);
       scheduleOnRN(commitInteraction, step.finished, Date.now());

@@ -20,8 +20,11 @@ const CAMERA_ANIMATION = { duration: 320, easing: Easing.out(Easing.cubic) };
 export interface Viewport {
   layout: ViewportLayout;
   isMeasured: boolean;
-  /** Gestures set it, with the functions of utilities/viewport. */
   camera: SharedValue<Camera>;
+  /** The target of the last camera change if that was a `moveCamera` to another zoom, or else null. */
+  zoomTarget: SharedValue<Camera | null>;
+  /** Sets the camera without animation or clamping, as a gesture does. Callable on either thread. */
+  setCamera: (value: Camera) => void;
   /** Animates to `target`, within the limits, or jumps there under reduced motion. Callable on either thread. */
   moveCamera: (target: Camera) => void;
   /** For the view that holds the `ViewportSvg` and receives the gestures. */
@@ -36,15 +39,26 @@ export function useViewport(contentBounds: Bounds, maxScale: number): Viewport {
   const [viewSize, setViewSize] = useState(UNMEASURED_SIZE);
   const isReducedMotion = useIsReducedMotion();
   const camera = useSharedValue(getFitCamera(contentBounds));
+  const zoomTarget = useSharedValue<Camera | null>(null);
   const layout = useMemo(() => ({ viewSize, contentBounds, maxScale }), [viewSize, contentBounds, maxScale]);
+
+  const setCamera = useCallback(
+    (value: Camera) => {
+      "worklet";
+      zoomTarget.set(null);
+      camera.set(value);
+    },
+    [camera, zoomTarget]
+  );
 
   const moveCamera = useCallback(
     (target: Camera) => {
       "worklet";
       const clampedTarget = clampCamera(layout, target);
+      zoomTarget.set(clampedTarget.zoom === camera.get().zoom ? null : clampedTarget);
       camera.set(isReducedMotion ? clampedTarget : withTiming(clampedTarget, CAMERA_ANIMATION));
     },
-    [camera, layout, isReducedMotion]
+    [camera, zoomTarget, layout, isReducedMotion]
   );
 
   function onLayout(event: LayoutChangeEvent): void {
@@ -52,9 +66,10 @@ export function useViewport(contentBounds: Bounds, maxScale: number): Viewport {
     // A hidden view reports a size of zero.
     if (width === 0 || height === 0) return;
     if (width === viewSize.width && height === viewSize.height) return;
-    camera.set(resizeCamera(layout, camera.get(), { width, height }));
+    setCamera(resizeCamera(layout, camera.get(), { width, height }));
     setViewSize({ width, height });
   }
 
-  return { layout, isMeasured: viewSize !== UNMEASURED_SIZE, camera, moveCamera, onLayout };
+  const isMeasured = viewSize !== UNMEASURED_SIZE;
+  return { layout, isMeasured, camera, zoomTarget, setCamera, moveCamera, onLayout };
 }

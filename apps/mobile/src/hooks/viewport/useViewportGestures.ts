@@ -19,14 +19,14 @@ interface ViewportGestures {
 }
 
 /** Compose the two with `useSimultaneousGestures`. */
-export function useViewportGestures({ layout, camera, moveCamera }: Viewport): ViewportGestures {
+export function useViewportGestures({ layout, camera, setCamera, moveCamera }: Viewport): ViewportGestures {
   const isReducedMotion = useIsReducedMotion();
 
   const pan = usePanGesture({
     testID: "viewport-pan",
     averageTouches: true,
     onUpdate: (event) => {
-      camera.set(panCamera(layout, camera.get(), { x: event.changeX, y: event.changeY }));
+      setCamera(panCamera(layout, camera.get(), { x: event.changeX, y: event.changeY }));
     },
     onDeactivate: (event) => {
       if (isReducedMotion || event.canceled) return;
@@ -38,7 +38,7 @@ export function useViewportGestures({ layout, camera, moveCamera }: Viewport): V
   const pinch = usePinchGesture({
     testID: "viewport-pinch",
     onUpdate: (event) => {
-      camera.set(zoomCamera(layout, camera.get(), event.scaleChange, { x: event.focalX, y: event.focalY }));
+      setCamera(zoomCamera(layout, camera.get(), event.scaleChange, { x: event.focalX, y: event.focalY }));
     }
   });
 
