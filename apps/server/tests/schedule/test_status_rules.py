@@ -26,6 +26,59 @@ def test_abandoned_match_before_the_on_field_match_is_finished():
     assert derive_statuses(build_future_match("Practice 6"), build_played_match()) == ["finished", "onField"]
 
 
+def test_uncalled_practice_match_is_finished_once_a_qualification_is_called():
+    statuses = derive_statuses(
+        build_future_match("Practice 9"), build_future_match("Qualification 1", "On deck")
+    )
+
+    assert statuses == ["finished", "onDeck"]
+
+
+@pytest.mark.parametrize(
+    ("label", "called_label"), [("Practice 9", "Practice 10"), ("Qualification 80", "Playoff 1")]
+)
+def test_other_match_that_is_passed_over_stays_upcoming(label, called_label):
+    statuses = derive_statuses(build_future_match(label), build_future_match(called_label, "On deck"))
+
+    assert statuses == ["scheduled", "onDeck"]
+
+
+@pytest.mark.parametrize(
+    ("played_label", "overdue_label", "minutes_ago", "expected"),
+    [
+        ("Practice 8", "Practice 9", 120, "finished"),
+        ("Final 2", "Final 3", 120, "finished"),
+        ("Final 2", "Final 3", 119, "queuingSoon"),
+        ("Qualification 8", "Qualification 9", 600, "queuingSoon"),
+    ],
+)
+def test_only_an_overdue_optional_match_is_finished_two_hours_after_the_last_start(
+    played_label, overdue_label, minutes_ago, expected
+):
+    overdue_match = build_match(overdue_label, add_minutes(20))
+
+    assert derive_statuses(build_played_match(played_label, minutes_ago), overdue_match)[1] == expected
+
+
+def test_practice_match_that_is_not_yet_due_stays_upcoming_after_a_long_break():
+    assert (
+        derive_statuses(build_played_match("Practice 8", 180), build_future_match("Practice 9"))[1]
+        == "scheduled"
+    )
+
+
+def test_overdue_practice_match_of_the_next_day_stays_upcoming():
+    last_of_day = build_played_match("Practice 8", 900, breakAfter="End of day")
+
+    assert derive_statuses(last_of_day, build_match("Practice 9", add_minutes(20)))[2] == "queuingSoon"
+
+
+def test_break_after_an_abandoned_match_never_starts():
+    abandoned_match = build_match("Practice 9", add_minutes(20), breakAfter="Lunch")
+
+    assert derive_statuses(build_played_match("Practice 8", 120), abandoned_match)[2] == "finished"
+
+
 @pytest.mark.parametrize(("minutes_ago", "expected"), [(19, "onField"), (20, "finished")])
 def test_on_field_match_finishes_20_minutes_after_its_start(minutes_ago, expected):
     assert derive_statuses(build_played_match(minutes_ago=minutes_ago), build_future_match())[0] == expected

@@ -21,6 +21,11 @@ def build_short_label(label: str) -> str:
     return label
 
 
+def is_optional_match(label: str) -> bool:
+    """Events abandon practice matches, and list the third final before it is known to be needed."""
+    return label.startswith("Practice ") or label == "Final 3"
+
+
 def get_phase(label: str) -> str:
     first_word = label.partition(" ")[0]
     return "Playoff" if first_word == "Final" else first_word

@@ -6,15 +6,17 @@ match is queuing soon.
 
 from collections import Counter
 from datetime import UTC, datetime, timedelta
+from itertools import takewhile
 
 from queueside.queue_source.protocol import SourceBreak, SourceEventStatus, SourceMatch, SourceMatchStatus
-from queueside.schedule.labels import build_match_id, build_short_label, get_phase
+from queueside.schedule.labels import build_match_id, build_short_label, get_phase, is_optional_match
 from queueside.schedule.schemas import ItemKind, ItemStatus, Schedule, ScheduleItem
 
 QUEUING_SOON_WINDOW = timedelta(minutes=20)
 ON_FIELD_TIMEOUT = timedelta(minutes=20)
 # No later match supersedes the one before a break or at the end of a phase, so it times out sooner.
 ON_FIELD_TIMEOUT_BEFORE_BREAK = timedelta(minutes=5)
+ABANDONMENT_TIMEOUT = timedelta(hours=2)
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
 
@@ -22,10 +24,11 @@ def build_schedule(source: SourceEventStatus) -> Schedule:
     matches = source.matches
     on_field_index = find_last_index(matches, {SourceMatchStatus.ON_FIELD})
     last_called_index = find_last_index(matches, set(SourceMatchStatus) - {SourceMatchStatus.QUEUING_SOON})
+    abandoned_indexes = find_abandoned_indexes(matches, last_called_index, source.data_as_of)
     items = []
     for index, (match, match_id) in enumerate(zip(matches, build_unique_ids(matches), strict=True)):
         next_match = matches[index + 1] if index + 1 < len(matches) else None
-        if index < on_field_index:
+        if index < on_field_index or index in abandoned_indexes:
             status = ItemStatus.FINISHED
         elif index == on_field_index:
             status = derive_on_field_status(match, next_match, source.data_as_of)
@@ -33,7 +36,8 @@ def build_schedule(source: SourceEventStatus) -> Schedule:
             status = derive_upcoming_status(match, source.data_as_of)
         items.append(build_match_item(source.event_key, match_id, match, status))
         if match.break_after:
-            break_status = derive_break_status(status, is_later_match_called=index < last_called_index)
+            is_over = index < last_called_index or index in abandoned_indexes
+            break_status = ItemStatus.FINISHED if is_over else derive_break_status(status)
             items.append(build_break_item(items[-1], match.break_after, break_status, match, next_match))
 
     announcements = {announcement.id: announcement for announcement in source.announcements}
@@ -47,6 +51,41 @@ def build_schedule(source: SourceEventStatus) -> Schedule:
 
 def find_last_index(matches: list[SourceMatch], statuses: set[SourceMatchStatus]) -> int:
     return max((index for index, match in enumerate(matches) if match.status in statuses), default=-1)
+
+
+def find_abandoned_indexes(matches: list[SourceMatch], last_called_index: int, now: datetime) -> set[int]:
+    """Return the uncalled optional matches that a later phase has superseded, or that a stall has left."""
+    if last_called_index < 0:
+        return set()
+    current_phase = get_phase(matches[last_called_index].label)
+    superseded = [
+        index for index in range(last_called_index) if get_phase(matches[index].label) != current_phase
+    ]
+    return {
+        index
+        for index in superseded + list_stalled_indexes(matches, last_called_index, now)
+        if matches[index].status is SourceMatchStatus.QUEUING_SOON and is_optional_match(matches[index].label)
+    }
+
+
+def list_stalled_indexes(matches: list[SourceMatch], last_called_index: int, now: datetime) -> list[int]:
+    """Return the rest of the day's matches if the next call is overdue, long after the last match started.
+
+    An overdue estimate moves with the current time, so it does not show how long it has been overdue.
+    """
+    start_time = get_start_time(matches[last_called_index])
+    indexes = list(
+        takewhile(
+            lambda index: not is_last_of_day(matches[index - 1]), range(last_called_index + 1, len(matches))
+        )
+    )
+    queue_time = matches[indexes[0]].times.estimated_queue if indexes else None
+    is_stalled = start_time and queue_time and now - start_time >= ABANDONMENT_TIMEOUT and queue_time <= now
+    return indexes if is_stalled else []
+
+
+def is_last_of_day(match: SourceMatch) -> bool:
+    return match.break_after is not None and match.break_after.kind is ItemKind.END_OF_DAY
 
 
 def build_unique_ids(matches: list[SourceMatch]) -> list[str]:
@@ -85,9 +124,7 @@ def derive_upcoming_status(match: SourceMatch, now: datetime) -> ItemStatus:
     return ItemStatus.SCHEDULED
 
 
-def derive_break_status(preceding_status: ItemStatus, *, is_later_match_called: bool) -> ItemStatus:
-    if is_later_match_called:
-        return ItemStatus.FINISHED
+def derive_break_status(preceding_status: ItemStatus) -> ItemStatus:
     return ItemStatus.IN_PROGRESS if preceding_status is ItemStatus.FINISHED else ItemStatus.SCHEDULED
 
 
