@@ -12,15 +12,19 @@ const MAX_DISPLAYED_TEAM_COUNT = 3;
 const STALE_AFTER_MS = 15 * MINUTE_MS;
 // Not every event marks the end of its day, so a longer wait for the next match also counts as one.
 const MAX_IDLE_DURATION_MS = 4 * HOUR_MS;
+// The end-of-day break lasts until the morning's first call. Within this time of the first start it ends no
+// display, so that an estimate that slips out of "queuing soon" does not end the one just started.
+const DAY_START_LEAD_TIME_MS = HOUR_MS;
 
 export function getPhase(items: ScheduleItem[], nowMs: number): LiveDisplayPhase {
   const matches = items.filter(isUnfinishedMatch);
   if (!matches[0]) return "ended";
   if (matches.some((match) => match.status !== "scheduled")) return "queuing";
   const startTime = matches[0].estStartTime;
-  const isLongWait = startTime !== null && Date.parse(startTime) - nowMs > MAX_IDLE_DURATION_MS;
   const isDayOver = items.some((item) => item.kind === "endOfDay" && item.status === "inProgress");
-  return isDayOver || isLongWait ? "ended" : "idle";
+  const maxWaitMs = isDayOver ? DAY_START_LEAD_TIME_MS : MAX_IDLE_DURATION_MS;
+  const hasEnded = startTime ? Date.parse(startTime) - nowMs > maxWaitMs : isDayOver;
+  return hasEnded ? "ended" : "idle";
 }
 
 function toDeviceInstant(instant: string | null, clock: EventClock): string | null {

@@ -24,6 +24,9 @@ MAX_DISPLAYED_TEAM_COUNT = 3
 STALE_AFTER = timedelta(minutes=15)
 # Not every event marks the end of its day, so a longer wait for the next match also counts as one.
 MAX_IDLE_DURATION = timedelta(hours=4)
+# The end-of-day break lasts until the morning's first call. Within this time of the first start it ends no
+# display, so that an estimate that slips out of "queuing soon" does not end the one just started.
+DAY_START_LEAD_TIME = timedelta(hours=1)
 
 
 class LiveDisplayPhase(StrEnum):
@@ -60,11 +63,12 @@ def get_phase(items: Sequence[ScheduleItem], now: datetime) -> LiveDisplayPhase:
     if any(match.status is not ItemStatus.SCHEDULED for match in matches):
         return LiveDisplayPhase.QUEUING
     start_time = matches[0].est_start_time
-    is_long_wait = start_time is not None and start_time - now > MAX_IDLE_DURATION
     is_day_over = any(
         item.kind is ItemKind.END_OF_DAY and item.status is ItemStatus.IN_PROGRESS for item in items
     )
-    return LiveDisplayPhase.ENDED if is_day_over or is_long_wait else LiveDisplayPhase.IDLE
+    max_wait = DAY_START_LEAD_TIME if is_day_over else MAX_IDLE_DURATION
+    has_ended = start_time - now > max_wait if start_time else is_day_over
+    return LiveDisplayPhase.ENDED if has_ended else LiveDisplayPhase.IDLE
 
 
 def index_schedule(schedule: Schedule, now: datetime) -> ScheduleIndex:
