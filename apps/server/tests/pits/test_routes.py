@@ -170,3 +170,25 @@ async def test_failure_without_a_copy_is_503_and_not_an_empty_result(server, nex
     nexus.overrides["*"] = respond_with(500)
 
     assert (await server.client.get(path)).status_code == 503
+
+
+async def test_teams_are_503_until_the_addresses_have_loaded(server, nexus):
+    nexus.overrides[f"{STATUS_PATH}/pits"] = respond_with(500)
+
+    assert (await server.client.get(TEAMS_PATH)).status_code == 503
+
+
+async def test_teams_of_an_ended_event_are_404_and_not_a_list_without_pits(server, nexus, clock):
+    await get_teams(server)
+    nexus.overrides["*"] = respond_with(404)
+    clock.advance(minutes=5)
+
+    response = await server.client.get(TEAMS_PATH)
+
+    assert (response.status_code, response.json()["code"]) == (404, "event_not_found")
+
+
+async def test_map_does_not_depend_on_the_inspection_request(server, nexus):
+    await server.get_json(MAP_PATH)
+
+    assert nexus.count_requests(f"{STATUS_PATH}/inspection") == 0

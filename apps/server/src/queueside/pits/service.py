@@ -1,13 +1,15 @@
 """The team list and pit map of each event, cached in memory."""
 
 import asyncio
+from collections.abc import Iterable
 from datetime import timedelta
 from functools import partial
+from typing import Any
 
 from queueside.clock import Clock
 from queueside.database import DATABASE_ERRORS
 from queueside.errors import ApiError, SourceUnavailableError
-from queueside.events.service import EventService
+from queueside.events.service import EventNotFoundError, EventService
 from queueside.pits.schemas import PitMap
 from queueside.pits.team_rules import assign_teams_to_pits, build_team_list
 from queueside.prepared_body import PreparedBody
@@ -20,6 +22,10 @@ from queueside.schedule.snapshot_cache import EVICTION_AGE
 PIT_DATA_MAX_AGE = timedelta(minutes=5)
 # Nexus itself caches inspection statuses for about two minutes.
 INSPECTION_MAX_AGE = timedelta(minutes=2)
+
+
+async def refresh_due_resources(resources: Iterable[CachedResource[Any]]) -> None:
+    await asyncio.gather(*(resource.refresh_if_due() for resource in resources if resource.is_due()))
 
 
 class EventPits:
@@ -43,15 +49,20 @@ class EventPits:
         self._teams_bodies: dict[tuple[int, ...], PreparedBody] = {}
         self._map_bodies: dict[tuple[int, ...], PreparedBody] = {}
 
-    async def refresh_if_due(self) -> None:
-        await asyncio.gather(
-            *(resource.refresh_if_due() for resource in self._resources if resource.is_due())
-        )
+    async def refresh_team_resources(self) -> None:
+        await refresh_due_resources(self._resources)
+
+    async def refresh_map_resources(self) -> None:
+        await refresh_due_resources([self._map, self._addresses])
+
+    def has_data(self) -> bool:
+        return any(resource.value for resource in self._resources)
 
     def get_teams_body(self, schedule: Schedule | None) -> PreparedBody:
-        revisions = [resource.revision for resource in self._resources]
-        if not any(revisions):
+        # A list without the addresses would replace the complete one that a phone has saved.
+        if not self._addresses.revision:
             raise SourceUnavailableError
+        revisions = [resource.revision for resource in self._resources]
         cache_key = (*revisions, schedule.version if schedule else 0)
         if cache_key not in self._teams_bodies:
             team_list = build_team_list(
@@ -92,6 +103,13 @@ class PitService:
 
     async def get_teams_body(self, event_key: str) -> PreparedBody:
         event_pits = await self._load_event_pits(event_key)
+        await event_pits.refresh_team_resources()
+        # The source reports every resource of an ended event as absent.
+        if (
+            not event_pits.has_data()
+            and event_key not in (await self._event_service.get_listing()).events_by_key
+        ):
+            raise EventNotFoundError
         try:
             schedule = (await self._schedule_service.get_snapshot(event_key)).schedule
         except (SourceUnavailableError, *DATABASE_ERRORS):
@@ -99,7 +117,9 @@ class PitService:
         return event_pits.get_teams_body(schedule)
 
     async def get_map_body(self, event_key: str) -> PreparedBody:
-        return (await self._load_event_pits(event_key)).get_map_body()
+        event_pits = await self._load_event_pits(event_key)
+        await event_pits.refresh_map_resources()
+        return event_pits.get_map_body()
 
     def evict_idle_events(self) -> None:
         cutoff = self._clock() - EVICTION_AGE
@@ -115,5 +135,4 @@ class PitService:
                 event_key, EventPits(self._source, event_key, self._clock)
             )
         event_pits.read_time = self._clock()
-        await event_pits.refresh_if_due()
         return event_pits
