@@ -1,8 +1,11 @@
 import pytest
+from sqlalchemy import select
 
 from dev.fake_push_gateway import Failure
 from dev.server_runners import deliver_webhook, wait_until
+from queueside.devices.models import Device
 from queueside.push import alert_dispatcher, delivery
+from queueside.push.gateway import InvalidTokenError
 from queueside.push.models import OutboxAlert
 
 
@@ -55,6 +58,19 @@ async def test_invalid_token_is_cleared_and_not_retried(server, gateway, queue_a
     await server.run_jobs()
 
     assert gateway.attempt_counts["phone"] == 1
+
+
+async def test_clearing_invalid_tokens_does_not_wait_for_a_locked_device(server):
+    failures = server.services.push.failures
+    for token_value in ("locked", "unlocked"):
+        await server.register(token_value)
+        failures.record(InvalidTokenError(), token_value)
+
+    async with server.services.sessions.begin() as session:
+        await session.execute(select(Device.id).where(Device.push_token == "locked").with_for_update())
+        await failures.flush()
+
+        assert set(await session.scalars(select(Device.push_token))) == {"locked", None}
 
 
 async def test_retry_goes_to_the_devices_new_token(server, gateway, queue_alert):

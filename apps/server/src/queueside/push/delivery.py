@@ -6,7 +6,7 @@ from collections import Counter
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
-from sqlalchemy import ARRAY, Text, any_, literal, update
+from sqlalchemy import ARRAY, Text, any_, literal, select, update
 
 from queueside.database import SessionFactory
 from queueside.devices.models import Device
@@ -44,7 +44,11 @@ class DeliveryFailures:
             async with self._sessions.begin() as session:
                 for column in (Device.push_token, Device.live_activity_token, Device.push_to_start_token):
                     is_invalid = column == any_(literal(token_values, ARRAY(Text)))
-                    await session.execute(update(Device).where(is_invalid).values({column: None}))
+                    # Waiting for a row could deadlock with a fan-out. The next call reports a skipped token.
+                    device_ids = select(Device.id).where(is_invalid).with_for_update(skip_locked=True)
+                    await session.execute(
+                        update(Device).where(Device.id.in_(device_ids)).values({column: None})
+                    )
             self._invalid_tokens.difference_update(token_values)
 
 
