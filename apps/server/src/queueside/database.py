@@ -54,6 +54,11 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def build_libpq_url(database_url: str) -> str:
+    """Replace the scheme as text, because SQLAlchemy renders a space in a password unescaped."""
+    return "postgresql://" + database_url.partition("://")[2]
+
+
 def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         build_engine_url(database_url),

@@ -1,10 +1,12 @@
 import pytest
+from psycopg.conninfo import conninfo_to_dict
 from sqlalchemy import make_url, text
 from sqlalchemy.exc import OperationalError
 
 from dev.server_runners import deliver_webhook, run_server_task, wait_until
 from dev.tcp_proxy import TcpProxy
 from queueside import background_tasks
+from queueside.database import build_libpq_url
 from tests.support.factories import EVENT_KEY, SCHEDULE_PATH, build_registration
 from tests.support.harness import open_server
 from tests.support.socket_client import open_socket
@@ -125,3 +127,9 @@ async def test_alert_sent_just_before_an_outage_is_not_repeated_after_it(
     await server.advance(minutes=1)
 
     assert len(gateway.alerts["phone"]) == 1
+
+
+def test_listen_url_keeps_an_escaped_space_in_the_password():
+    url = build_libpq_url("postgresql+psycopg://queueside:two%20words@localhost/queueside")
+
+    assert conninfo_to_dict(url)["password"] == "two words"

@@ -3,10 +3,9 @@
 import asyncio
 
 import psycopg
-from sqlalchemy import make_url
 
 from queueside.background_tasks import log_failure
-from queueside.database import CONNECTION_PARAMETERS
+from queueside.database import CONNECTION_PARAMETERS, build_libpq_url
 from queueside.schedule.snapshot_cache import SnapshotCache
 from queueside.schedule.snapshot_writer import SNAPSHOT_CHANNEL
 
@@ -15,11 +14,10 @@ RECONNECT_DELAY_SECONDS = 0.5
 
 async def listen_for_snapshots(database_url: str, cache: SnapshotCache) -> None:
     """Run until cancelled, reconnecting after any failure."""
-    connection_url = make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
     while True:
         with log_failure("LISTEN"):
             async with await psycopg.AsyncConnection.connect(
-                connection_url, autocommit=True, **CONNECTION_PARAMETERS
+                build_libpq_url(database_url), autocommit=True, **CONNECTION_PARAMETERS
             ) as connection:
                 await connection.execute(f"LISTEN {SNAPSHOT_CHANNEL}")
                 # Notifications that were sent while no connection listened are lost.
