@@ -1,7 +1,8 @@
 """The draining of the alert outbox.
 
-A row is leased, sent and then deleted. A crash between the last two steps repeats that alert, with the
-same idempotency key. No other sequence repeats one, and none loses one.
+A row is leased, sent and then deleted. If the lease expires between the last two steps, because the process
+crashed or could not reach the database, another process repeats that alert with the same idempotency key.
+No sequence loses one.
 """
 
 from datetime import datetime, timedelta
@@ -54,7 +55,7 @@ class AlertDispatcher:
             await self.tasks.wait_for_all(CAPACITY_WAIT_SECONDS)
 
     async def record_outcomes(self) -> None:
-        """Outcomes stay in memory until they are committed, so a database outage repeats no alert."""
+        """Outcomes stay in memory until committed, so this process repeats no alert after an outage."""
         outcomes = dict(self._outcomes)
         if not outcomes:
             return
