@@ -1,5 +1,6 @@
 """The fan-out of live display states to an event's devices."""
 
+import asyncio
 from datetime import datetime, timedelta
 from functools import partial
 from typing import NamedTuple
@@ -28,9 +29,18 @@ from queueside.schedule.schemas import Schedule
 # A pass without a new version finds the heartbeats, renewals and new registrations that are due.
 MAX_PASS_INTERVAL = timedelta(seconds=30)
 # Small enough that one batch holds neither the event loop nor its row locks for long.
-BATCH_SIZE = 1000
+BATCH_SIZE = 500
+# Device ids are random, so the halves are of equal size. One is computed while the other waits for
+# PostgreSQL.
+ID_RANGES = [(UUID(int=0), UUID(int=2**127 - 1)), (UUID(int=2**127), UUID(int=2**128 - 1))]
 PROGRESS_COLUMNS = [getattr(Device, name) for name in DisplayProgress._fields]
 EMPTY_CONTENT = LiveDisplayContent(match=None, teams=[], more_team_count=0)
+
+
+class DisplayPass(NamedTuple):
+    event_key: str
+    schedule_index: ScheduleIndex
+    data_as_of: datetime
 
 
 class RunningDisplay(NamedTuple):
@@ -63,10 +73,10 @@ class LiveDisplayService:
     async def update_due_events(self) -> None:
         while claimed_event := await self._claim_due_event():
             schedule, data_as_of = claimed_event
-            index = index_schedule(schedule, self._clock())
-            first_id: UUID | None = UUID(int=0)
-            while first_id:
-                first_id = await self._update_batch(schedule.event_key, index, data_as_of, first_id)
+            display_pass = DisplayPass(
+                schedule.event_key, index_schedule(schedule, self._clock()), data_as_of
+            )
+            await asyncio.gather(*(self._update_range(display_pass, *id_range) for id_range in ID_RANGES))
 
     def end_display(self, display: RunningDisplay) -> None:
         self._submit_state(
@@ -101,14 +111,18 @@ class LiveDisplayService:
             row = (await session.execute(claim.returning(Event.schedule_json, Event.data_as_of))).first()
         return (Schedule.model_validate_json(row.schedule_json), row.data_as_of) if row else None
 
-    async def _update_batch(
-        self, event_key: str, index: ScheduleIndex, data_as_of: datetime, first_id: UUID
-    ) -> UUID | None:
+    async def _update_range(self, display_pass: DisplayPass, first_id: UUID, last_id: UUID) -> None:
+        next_id: UUID | None = first_id
+        while next_id:
+            next_id = await self._update_batch(display_pass, next_id, last_id)
+
+    async def _update_batch(self, display_pass: DisplayPass, first_id: UUID, last_id: UUID) -> UUID | None:
         """Update the devices from `first_id` on, and return the first id of the next batch, if any.
 
         Progress is committed before the pushes are sent, so that no activity is started twice. A crash in
         between loses one update, which the next change or heartbeat replaces.
         """
+        event_key, index, data_as_of = display_pass
         now = self._clock()
         query = (
             select(
@@ -121,7 +135,9 @@ class LiveDisplayService:
                 Device.push_to_start_token,
                 *PROGRESS_COLUMNS,
             )
-            .where(Device.event_key == event_key, Device.is_display_enabled, Device.id >= first_id)
+            .where(
+                Device.event_key == event_key, Device.is_display_enabled, Device.id.between(first_id, last_id)
+            )
             .order_by(Device.id)
             .limit(BATCH_SIZE + 1)
             .with_for_update(key_share=True)
