@@ -17,7 +17,7 @@ from queueside.schedule.change_rules import find_new_announcements, find_status_
 from queueside.schedule.schemas import Schedule, StatusMessage, SubscribeMessage
 
 ROOM_PREFIX = "event:"
-BROADCAST_BATCH_SIZE = 750
+BROADCAST_BATCH_SIZE = 350
 MAX_MESSAGE_BYTES = 16 * 1024
 # Engine.IO's close and pong, or a message that holds Socket.IO's connect, disconnect or event.
 EXPECTED_FRAME_PATTERN = re.compile(r"[13]$|4[012]")
@@ -99,13 +99,17 @@ class SocketServer:
                 await self._emit_message(current.event_key, "announcement", announcement)
 
     def _list_subscribers(self, event_key: str) -> list[str]:
-        return [
-            session_id for session_id, _ in self.server.manager.get_participants("/", ROOM_PREFIX + event_key)
-        ]
+        """Return the Engine.IO session ids."""
+        participants = self.server.manager.get_participants("/", ROOM_PREFIX + event_key)
+        return [engine_id for _, engine_id in participants]
 
     async def _emit_message(self, event_key: str, name: str, message: ApiModel) -> None:
-        """Emit in batches, because one emit to thousands of sockets would stall every read until it ends."""
-        payload = message.model_dump(mode="json")
-        session_ids = self._list_subscribers(event_key)
-        for start in range(0, len(session_ids), BROADCAST_BATCH_SIZE):
-            await self.server.emit(name, payload, to=session_ids[start : start + BROADCAST_BATCH_SIZE])
+        """Queue the packet on Engine.IO, because `server.emit` would add a task per socket.
+
+        Reads are served between the batches, which thousands of writes in a row would stall.
+        """
+        text = socketio.packet.Packet(socketio.packet.EVENT, [name, message.model_dump(mode="json")]).encode()
+        for count, engine_id in enumerate(self._list_subscribers(event_key), start=1):
+            await self.server.eio.send(engine_id, text)
+            if count % BROADCAST_BATCH_SIZE == 0:
+                await asyncio.sleep(0)
