@@ -20,18 +20,24 @@ class PreparedBody:
         self._json_bytes = model.model_dump_json().encode()
         self._gzip_bytes = gzip.compress(self._json_bytes, mtime=0)
         self._quoted_hash = f'"{hashlib.sha256(self._json_bytes).hexdigest()[:16]}"'
+        self.set_extra_headers({})
+
+    def set_extra_headers(self, extra_headers: dict[str, str]) -> None:
+        """Rebuild the responses, which all requests share."""
         # The ETag is weak because both encodings share it.
-        self._headers = {
+        headers = {
             "etag": f"W/{self._quoted_hash}",
             "cache-control": "no-cache",
             "vary": "Accept-Encoding",
-        }
+        } | extra_headers
+        gzip_headers = headers | {"content-encoding": "gzip"}
+        self._not_modified_response = Response(status_code=304, headers=headers)
+        self._gzip_response = Response(self._gzip_bytes, headers=gzip_headers, media_type="application/json")
+        self._plain_response = Response(self._json_bytes, headers=headers, media_type="application/json")
 
-    def build_response(self, request: Request, extra_headers: dict[str, str] | None = None) -> Response:
-        headers = self._headers | (extra_headers or {})
+    def select_response(self, request: Request) -> Response:
         if self._quoted_hash in request.headers.get("if-none-match", ""):
-            return Response(status_code=304, headers=headers)
+            return self._not_modified_response
         if GZIP_ACCEPTED_PATTERN.search(request.headers.get("accept-encoding", "")):
-            headers["content-encoding"] = "gzip"
-            return Response(self._gzip_bytes, headers=headers, media_type="application/json")
-        return Response(self._json_bytes, headers=headers, media_type="application/json")
+            return self._gzip_response
+        return self._plain_response

@@ -11,6 +11,6 @@ def create_events_router(event_service: EventService) -> APIRouter:
 
     @router.get("/events", response_model=EventList, responses=NOT_MODIFIED_RESPONSE | document_errors(503))
     async def list_events(request: Request) -> Response:
-        return (await event_service.get_listing()).body.build_response(request)
+        return (await event_service.get_listing()).body.select_response(request)
 
     return router

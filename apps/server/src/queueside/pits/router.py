@@ -11,10 +11,10 @@ def create_pits_router(pit_service: PitService) -> APIRouter:
 
     @router.get("/events/{key}/teams", response_model=TeamList)
     async def list_teams(key: str, request: Request) -> Response:
-        return (await pit_service.get_teams_body(key)).build_response(request)
+        return (await pit_service.get_teams_body(key)).select_response(request)
 
     @router.get("/events/{key}/pit-map", response_model=PitMap)
     async def get_pit_map(key: str, request: Request) -> Response:
-        return (await pit_service.get_map_body(key)).build_response(request)
+        return (await pit_service.get_map_body(key)).select_response(request)
 
     return router

@@ -34,7 +34,7 @@ def create_schedule_router(schedule_service: ScheduleService) -> APIRouter:
     )
     async def get_schedule(key: str, request: Request) -> Response:
         snapshot = await schedule_service.get_snapshot(key)
-        return snapshot.body.build_response(request, snapshot.headers)
+        return snapshot.body.select_response(request)
 
     return router
 
@@ -48,7 +48,7 @@ def serve_cached_schedules(schedule_service: ScheduleService, http_app: ASGIApp)
     async def dispatch_request(scope: Scope, receive: Receive, send: Send) -> None:
         path_match = scope.get("method") == "GET" and SCHEDULE_PATH_PATTERN.fullmatch(scope["path"])
         if path_match and (snapshot := schedule_service.read_current_snapshot(path_match[1])):
-            await snapshot.body.build_response(Request(scope), snapshot.headers)(scope, receive, send)
+            await snapshot.body.select_response(Request(scope))(scope, receive, send)
         else:
             await http_app(scope, receive, send)
 

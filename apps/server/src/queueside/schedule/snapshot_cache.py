@@ -23,7 +23,6 @@ class Snapshot:
     schedule: Schedule
     body: PreparedBody
     data_as_of: datetime
-    headers: dict[str, str]
 
 
 class SnapshotCache:
@@ -87,6 +86,7 @@ class SnapshotCache:
         body = (
             cached.body if cached and cached.schedule.version == schedule.version else PreparedBody(schedule)
         )
-        self._snapshots[event_key] = Snapshot(schedule, body, data_as_of, {"x-data-as-of": header})
+        body.set_extra_headers({"x-data-as-of": header})
+        self._snapshots[event_key] = Snapshot(schedule, body, data_as_of)
         if cached and cached.schedule.version != schedule.version:
             await self._on_change(cached.schedule, schedule)
