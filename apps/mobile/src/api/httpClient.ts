@@ -6,7 +6,7 @@ import type { paths } from "./schema";
 
 export type HttpClient = Client<paths>;
 
-export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** The server answered with an error status. Any other rejection means that no valid answer arrived. */
 export class ApiError extends Error {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const MAX_TEAM_NUMBER = 99_999;
+const MAX_TEAM_NUMBER = 99_999;
 export const TEAM_NUMBER_MESSAGE = `Team number must be 1–${MAX_TEAM_NUMBER}`;
 
 export const teamNumberSchema = z
