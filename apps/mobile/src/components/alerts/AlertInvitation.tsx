@@ -9,6 +9,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { showToast } from "@/components/common/showToast";
 import { useAlertConfig } from "@/hooks/alerts/useAlertConfig";
 import { useIsPermissionDenied, useRunWithPermission } from "@/hooks/alerts/useNotificationPermission";
+import { useLayout } from "@/layout/useLayout";
 import { dismissInvitation, setAlertPref, useAlertStore } from "@/stores/alertStore";
 import { SPACING } from "@/theme/tokens";
 
@@ -23,12 +24,13 @@ export function AlertInvitation(): ReactNode {
   const isDenied = useIsPermissionDenied();
   const { alertedTeams } = useAlertConfig();
   const runWithPermission = useRunWithPermission();
+  const { isLargeText } = useLayout();
   if (isDismissed || isDenied || alertedTeams.length === 0) return null;
 
   const subject = alertedTeams.length === 1 ? alertedTeams[0] : "a followed team";
   return (
-    <Card padding="none" style={styles.card}>
-      <AppText variant="detail" style={styles.message}>
+    <Card padding="none" style={[styles.card, isLargeText && styles.stackedCard]}>
+      <AppText variant="detail" style={[styles.message, isLargeText && styles.stackedMessage]}>
         Get an alert when {subject} is called to queue
       </AppText>
       <Button
@@ -45,6 +47,8 @@ export function AlertInvitation(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  stackedCard: { flexWrap: "wrap", justifyContent: "flex-end" },
   message: { flex: 1, paddingVertical: SPACING.sm },
+  stackedMessage: { minWidth: "100%" },
   action: { paddingHorizontal: SPACING.sm }
 });

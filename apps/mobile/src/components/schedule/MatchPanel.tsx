@@ -21,7 +21,7 @@ import { StatusChip } from "./StatusChip";
 
 export function MatchPanel({ summary }: { summary: MatchSummary }): ReactNode {
   const colors = useColors();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isLargeText } = useLayout();
   const formatter = useTimeFormatter();
   const nowMs = useEventTime(MINUTE_MS);
   const { match, laterMatch, teamNumber } = summary;
@@ -45,7 +45,7 @@ export function MatchPanel({ summary }: { summary: MatchSummary }): ReactNode {
     >
       <View style={styles.row}>
         <AppText variant="overline" color="textSecondary" role="heading">
-          {joinDetails([teamNumber?.toString(), isNarrow ? match.shortLabel : match.label])}
+          {joinDetails([teamNumber?.toString(), isNarrow || isLargeText ? match.shortLabel : match.label])}
         </AppText>
         <StatusChip status={match.status} />
       </View>
