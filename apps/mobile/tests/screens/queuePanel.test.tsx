@@ -1,7 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 
 import { createMatch, createPlayoff, createTime } from "../support/factories";
-import { setAppState } from "../support/fakeDevice";
+import { PHONE, setAppState } from "../support/fakeDevice";
 import { advanceTime, renderApp } from "../support/renderApp";
 
 const getPanel = () => screen.getByTestId("queue-panel");
@@ -35,6 +35,12 @@ test("names the bumper color, the station and the partners", async () => {
 
   expect(within(getPanel()).getByText("Red bumpers · 2")).toBeOnTheScreen();
   expect(within(getPanel()).getByText("with 101 and 103")).toBeOnTheScreen();
+});
+
+test("at 200% text size the title has the short label, which fits one line", async () => {
+  await renderApp({ items: [createMatch(1)], primaryTeam: 102, window: { ...PHONE, fontScale: 2 } });
+
+  expect(within(getPanel()).getByText("102 · Q1")).toBeOnTheScreen();
 });
 
 test("names the team's match after this one", async () => {
