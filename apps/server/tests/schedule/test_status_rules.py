@@ -73,6 +73,16 @@ def test_overdue_practice_match_of_the_next_day_stays_upcoming():
     assert derive_statuses(last_of_day, build_match("Practice 9", add_minutes(20)))[2] == "queuingSoon"
 
 
+def test_third_final_stays_upcoming_while_an_earlier_playoff_is_overdue():
+    statuses = derive_statuses(
+        build_played_match("Qualification 80", 150),
+        build_match("Playoff 1", add_minutes(20)),
+        build_future_match("Final 3"),
+    )
+
+    assert statuses == ["finished", "queuingSoon", "scheduled"]
+
+
 def test_break_after_an_abandoned_match_never_starts():
     abandoned_match = build_match("Practice 9", add_minutes(20), breakAfter="Lunch")
 

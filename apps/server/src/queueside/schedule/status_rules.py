@@ -6,7 +6,6 @@ match is queuing soon.
 
 from collections import Counter
 from datetime import UTC, datetime, timedelta
-from itertools import takewhile
 
 from queueside.queue_source.protocol import SourceBreak, SourceEventStatus, SourceMatch, SourceMatchStatus
 from queueside.schedule.labels import build_match_id, build_short_label, get_phase, is_optional_match
@@ -58,27 +57,27 @@ def find_abandoned_indexes(matches: list[SourceMatch], last_called_index: int, n
     if last_called_index < 0:
         return set()
     current_phase = get_phase(matches[last_called_index].label)
-    superseded = [
-        index for index in range(last_called_index) if get_phase(matches[index].label) != current_phase
-    ]
-    return {
+    superseded_indexes = {
         index
-        for index in superseded + list_stalled_indexes(matches, last_called_index, now)
-        if matches[index].status is SourceMatchStatus.QUEUING_SOON and is_optional_match(matches[index].label)
+        for index, match in enumerate(matches[:last_called_index])
+        if match.status is SourceMatchStatus.QUEUING_SOON
+        and is_optional_match(match.label)
+        and get_phase(match.label) != current_phase
     }
+    return superseded_indexes.union(list_stalled_indexes(matches, last_called_index, now))
 
 
 def list_stalled_indexes(matches: list[SourceMatch], last_called_index: int, now: datetime) -> list[int]:
-    """Return the rest of the day's matches if the next call is overdue, long after the last match started.
+    """Return the optional matches that come next that day, if the first is overdue long after the last start.
 
     An overdue estimate moves with the current time, so it does not show how long it has been overdue.
     """
+    indexes = []
+    for index in range(last_called_index + 1, len(matches)):
+        if is_last_of_day(matches[index - 1]) or not is_optional_match(matches[index].label):
+            break
+        indexes.append(index)
     start_time = get_start_time(matches[last_called_index])
-    indexes = list(
-        takewhile(
-            lambda index: not is_last_of_day(matches[index - 1]), range(last_called_index + 1, len(matches))
-        )
-    )
     queue_time = matches[indexes[0]].times.estimated_queue if indexes else None
     is_stalled = start_time and queue_time and now - start_time >= ABANDONMENT_TIMEOUT and queue_time <= now
     return indexes if is_stalled else []
