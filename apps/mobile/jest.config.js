@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const ES_MODULE_PACKAGES = ["lucide-react-native", "@shopify/flash-list", "fast-check", "pure-rand"];
 
 // Tests state clock times in UTC.
@@ -20,5 +22,10 @@ function createProject(platform) {
   };
 }
 
-// With a cold cache, the first screen test transforms the whole app.
-module.exports = { testTimeout: 300_000, projects: ["ios", "android"].map(createProject) };
+module.exports = {
+  // Jest's default leaves one core free, which is half of a two-core machine.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  // With a cold cache, the first screen test transforms the whole app.
+  testTimeout: 300_000,
+  projects: ["ios", "android"].map(createProject)
+};
