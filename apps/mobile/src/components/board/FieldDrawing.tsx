@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { G, Rect } from "react-native-svg";
 
+import { SvgLabel } from "@/components/common/SvgLabel";
 import { getField } from "@/seasons/fields";
 import { COLORS } from "@/theme/colors";
 import {
@@ -13,7 +14,6 @@ import { formatShortStation, getAlliancePoint, STATIONS } from "@/utilities/boar
 
 import { FIELD_COLORS } from "./boardColors";
 import { FieldShapes } from "./FieldShapes";
-import { SvgLabel } from "./SvgLabel";
 
 // Lengths are in field inches.
 export const FLOOR_RADIUS = 8;

@@ -6,6 +6,7 @@ import Svg, { G, Rect } from "react-native-svg";
 
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
+import { SvgLabel } from "@/components/common/SvgLabel";
 import type { BoardEditor } from "@/hooks/board/useBoardEditor";
 import { useServices } from "@/services/services";
 import { COLORS } from "@/theme/colors";
@@ -16,7 +17,6 @@ import { getContentBounds } from "@/utilities/board/fieldView";
 import { formatList } from "@/utilities/text";
 
 import { PhasePicture } from "./PhasePicture";
-import { SvgLabel } from "./SvgLabel";
 
 const IMAGE_WIDTH_PX = 1800;
 // Lengths are in field inches.

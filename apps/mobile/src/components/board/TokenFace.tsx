@@ -1,11 +1,10 @@
 import { memo, type ReactNode } from "react";
 import { Rect } from "react-native-svg";
 
+import { SvgLabel } from "@/components/common/SvgLabel";
 import { useTeamColors } from "@/stores/selectionStore";
 import { COLORS } from "@/theme/colors";
 import { formatShortStation, type Station } from "@/utilities/board/stations";
-
-import { SvgLabel } from "./SvgLabel";
 
 /** The side of the square, centered on the origin, that a face fills. */
 export const TOKEN_FACE_SIZE = 44;

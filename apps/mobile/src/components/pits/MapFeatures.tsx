@@ -2,12 +2,11 @@ import { Fragment, memo, type ReactNode } from "react";
 import { G, Polygon, Rect } from "react-native-svg";
 
 import type { ApiSchemas, PitMap } from "@/api/types";
+import { SvgLabel } from "@/components/common/SvgLabel";
 import { useColors } from "@/theme/theme";
 import { FONT } from "@/theme/tokens";
 import { getReadableAngle, layOutLabel, LINE_HEIGHT } from "@/utilities/pits/labelLayout";
 import { getArrowPoints, getRotation, getShapeRect } from "@/utilities/pits/mapGeometry";
-
-import { MapText } from "./MapText";
 
 /** The theme has no purple. This one has a contrast of at least 3 in both schemes. */
 const PURPLE = "#8b5cf6";
@@ -27,14 +26,14 @@ function Label({ shape, padding, fill }: LabelProps): ReactNode {
   return (
     <G transform={getRotation({ ...shape, angle: getReadableAngle(shape.angle) })}>
       {lines.map((line, index) => (
-        <MapText
+        <SvgLabel
           key={index}
           text={line}
           x={shape.x}
           y={shape.y + (index - (lines.length - 1) / 2) * fontSize * LINE_HEIGHT}
           fontFamily={FONT.semibold}
           fontSize={fontSize}
-          fill={fill}
+          color={fill}
         />
       ))}
     </G>

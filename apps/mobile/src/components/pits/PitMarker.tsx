@@ -1,11 +1,10 @@
 import { memo, type ReactNode } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
 
+import { SvgLabel } from "@/components/common/SvgLabel";
 import { useColors } from "@/theme/theme";
 import { FONT } from "@/theme/tokens";
 import { getRotation, getShapeRect, getUprightSquareSide, type MapPit } from "@/utilities/pits/mapGeometry";
-
-import { MapText } from "./MapText";
 
 // Lengths are percentages of the pit's shorter side.
 const MAX_FONT_SIZE = 31;
@@ -71,13 +70,13 @@ export const PitMarker = memo(function PitMarker({
           />
         </>
       )}
-      <MapText
+      <SvgLabel
         text={text}
         x={pit.x}
         y={pit.y + (isAssigned ? 4 * unit : 0)}
         fontFamily={isAssigned ? FONT.bold : FONT.regular}
         fontSize={fontSize * unit * (isAssigned ? 1 : 0.8)}
-        fill={color ? colors.onBrightFill : isAssigned ? colors.text : colors.textSecondary}
+        color={color ? colors.onBrightFill : isAssigned ? colors.text : colors.textSecondary}
       />
       {hasPassedInspection && (
         <G testID="inspection-check" transform={getBadgeTransform(1)}>

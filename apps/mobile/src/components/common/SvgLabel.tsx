@@ -8,18 +8,27 @@ interface SvgLabelProps extends Point {
   text: string;
   fontSize: number;
   color: string;
+  fontFamily?: string;
   anchor?: "start" | "middle" | "end";
 }
 
-/** Half the height of Inter's capitals, as a fraction of the font size. */
-const BASELINE_OFFSET = 0.36;
+/** Half of Inter's cap height, as a fraction of the font size. The platforms disagree on `alignmentBaseline`. */
+const BASELINE_OFFSET = 0.364;
 
 /** One line of text, centered vertically on `y`. */
-export function SvgLabel({ text, x, y, fontSize, color, anchor = "middle" }: SvgLabelProps): ReactNode {
+export function SvgLabel({
+  text,
+  x,
+  y,
+  fontSize,
+  color,
+  fontFamily = FONT.bold,
+  anchor = "middle"
+}: SvgLabelProps): ReactNode {
   return (
     <Text
       transform={`translate(${x} ${y + fontSize * BASELINE_OFFSET})`}
-      fontFamily={`${FONT.bold}, sans-serif`}
+      fontFamily={`${fontFamily}, sans-serif`}
       fontSize={fontSize}
       fill={color}
       textAnchor={anchor}
