@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Locator, Page } from "@playwright/test";
 import { PNG } from "pngjs";
 
-import { getDistance } from "@/utilities/board/geometry";
+import { getDistance } from "@/utilities/geometry";
 import type { Point } from "@/utilities/viewport/viewport";
 
 import { expect, getMatchRow, test } from "./support";

@@ -1,6 +1,6 @@
 import type { CDPSession, Locator, Page } from "@playwright/test";
 
-import { interpolatePoint } from "@/utilities/board/geometry";
+import { interpolatePoint } from "@/utilities/geometry";
 import type { Point } from "@/utilities/viewport/viewport";
 
 const STEP_COUNT = 8;

@@ -6,9 +6,9 @@ import Svg from "react-native-svg";
 import type { LiveInput } from "@/hooks/board/useBoardGestures";
 import type { Viewport } from "@/hooks/viewport/useViewport";
 import { clampToField, convertFieldToContent, type FieldView } from "@/utilities/board/fieldView";
-import { rotatePoint, roundPoint } from "@/utilities/board/geometry";
 import { TOKEN_INSET } from "@/utilities/board/interaction";
 import { formatStation, type Station } from "@/utilities/board/stations";
+import { rotatePoint, roundPoint } from "@/utilities/geometry";
 import { type Point, toViewPoint } from "@/utilities/viewport/viewport";
 
 import { TOKEN_FACE_SIZE, TokenFace } from "./TokenFace";

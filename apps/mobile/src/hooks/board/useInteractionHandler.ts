@@ -4,10 +4,10 @@ import { showToast } from "@/components/common/showToast";
 import { useBoardSettings } from "@/stores/boardSettingsStore";
 import { hasCapacityFor } from "@/utilities/board/board";
 import { findErasedStrokeIds } from "@/utilities/board/eraser";
-import { roundPoint } from "@/utilities/board/geometry";
 import { type Interaction, isTwoFingerTap } from "@/utilities/board/interaction";
 import type { Station } from "@/utilities/board/stations";
 import { simplifyStroke } from "@/utilities/board/strokePoints";
+import { roundPoint } from "@/utilities/geometry";
 import type { Point } from "@/utilities/viewport/viewport";
 
 import type { BoardEditor } from "./useBoardEditor";

@@ -1,9 +1,9 @@
 import simplify from "simplify-js";
 
+import { getDistance, getSegmentDistance, interpolatePoint, rotatePoint } from "@/utilities/geometry";
 import type { Point } from "@/utilities/viewport/viewport";
 
 import type { Stroke } from "./board";
-import { getDistance, getSegmentDistance, interpolatePoint, rotatePoint } from "./geometry";
 
 type Segment = [start: Point, end: Point];
 

@@ -1,7 +1,6 @@
+import { clampValue, rotatePoint } from "@/utilities/geometry";
 import type { Alliance } from "@/utilities/schedule/matches";
 import type { Bounds, Point, Size } from "@/utilities/viewport/viewport";
-
-import { rotatePoint } from "./geometry";
 
 /**
  * Relates the two coordinate systems. Boards are stored in field coordinates. The viewport's content
@@ -54,8 +53,8 @@ export function convertContentToField(view: FieldView, point: Point): Point {
 export function clampToField({ width, height }: Size, point: Point, inset: number): Point {
   "worklet";
   return {
-    x: Math.min(Math.max(point.x, inset), width - inset),
-    y: Math.min(Math.max(point.y, inset), height - inset)
+    x: clampValue(point.x, inset, width - inset),
+    y: clampValue(point.y, inset, height - inset)
   };
 }
 

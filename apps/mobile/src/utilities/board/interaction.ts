@@ -1,4 +1,5 @@
 // Every function is a worklet, and a worklet can call only those that are declared above it.
+import { getDistance, interpolatePoint } from "@/utilities/geometry";
 import {
   type Camera,
   panCamera,
@@ -10,7 +11,6 @@ import {
 } from "@/utilities/viewport/viewport";
 
 import { clampToField, convertContentToField, convertFieldToContent, type FieldView } from "./fieldView";
-import { getDistance, interpolatePoint } from "./geometry";
 import type { Station } from "./stations";
 
 /** A pointer that stays within this many points of its start is a tap. */

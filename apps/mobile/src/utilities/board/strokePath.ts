@@ -1,8 +1,8 @@
 // Every function is a worklet, and a worklet can call only those that are declared above it.
+import { getDistance, interpolatePoint, rotatePoint } from "@/utilities/geometry";
 import type { Point } from "@/utilities/viewport/viewport";
 
 import type { Tool } from "./board";
-import { getDistance, interpolatePoint, rotatePoint } from "./geometry";
 
 // Lengths are in field inches.
 export const STROKE_WIDTH = 3.2;

@@ -1,9 +1,9 @@
 import simplify from "simplify-js";
 
+import { getDistance, getSegmentDistance, roundPoint } from "@/utilities/geometry";
 import type { Point } from "@/utilities/viewport/viewport";
 
 import type { StrokeTool } from "./board";
-import { getDistance, getSegmentDistance, roundPoint } from "./geometry";
 
 // Lengths are in field inches.
 const PEN_TOLERANCE = 0.3;

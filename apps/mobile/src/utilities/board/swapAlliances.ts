@@ -1,8 +1,8 @@
+import { roundPoint } from "@/utilities/geometry";
 import type { Point, Size } from "@/utilities/viewport/viewport";
 
 import type { Board, Layer } from "./board";
 import { getOppositePoint } from "./fieldView";
-import { roundPoint } from "./geometry";
 import { STATIONS } from "./stations";
 
 function swapLayer(layer: Layer, fieldSize: Size): Layer {

@@ -1,4 +1,5 @@
 import type { ApiSchemas, PitMap } from "@/api/types";
+import { rotatePoint } from "@/utilities/geometry";
 import type { Bounds, Point, Size } from "@/utilities/viewport/viewport";
 
 /** `x` and `y` are the center, and `angle` is in degrees, clockwise. */
@@ -6,10 +7,6 @@ export type MapShape = ApiSchemas["MapShape"];
 export type MapPit = ApiSchemas["MapPit"];
 
 const MAP_MARGIN = 24;
-
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
 
 /** The shape's rectangle before rotation, reduced by `inset` on every side. */
 export function getShapeRect({ x, y, width, height }: MapShape, inset = 0): Bounds {
@@ -28,8 +25,8 @@ export function getRotation({ x, y, angle }: MapShape): string | undefined {
 
 /** The size of the upright box around the rotated shape. */
 export function getRotatedSize({ width, height, angle }: MapShape): Size {
-  const cosine = Math.abs(Math.cos(toRadians(angle)));
-  const sine = Math.abs(Math.sin(toRadians(angle)));
+  const direction = rotatePoint({ x: 1, y: 0 }, angle);
+  const [cosine, sine] = [Math.abs(direction.x), Math.abs(direction.y)];
   return { width: width * cosine + height * sine, height: width * sine + height * cosine };
 }
 
@@ -66,13 +63,10 @@ export function intersectsBounds(shape: MapShape, bounds: Bounds): boolean {
 
 /** Zero inside the shape. */
 function getDistance(shape: MapShape, point: Point): number {
-  const cosine = Math.cos(toRadians(shape.angle));
-  const sine = Math.sin(toRadians(shape.angle));
-  const localX = (point.x - shape.x) * cosine + (point.y - shape.y) * sine;
-  const localY = (point.y - shape.y) * cosine - (point.x - shape.x) * sine;
+  const local = rotatePoint({ x: point.x - shape.x, y: point.y - shape.y }, -shape.angle);
   return Math.hypot(
-    Math.max(0, Math.abs(localX) - shape.width / 2),
-    Math.max(0, Math.abs(localY) - shape.height / 2)
+    Math.max(0, Math.abs(local.x) - shape.width / 2),
+    Math.max(0, Math.abs(local.y) - shape.height / 2)
   );
 }
 

@@ -1,4 +1,5 @@
 // Every function is a worklet, and a worklet can call only those that are declared above it.
+import { clampValue } from "@/utilities/geometry";
 
 export interface Point {
   x: number;
@@ -28,11 +29,6 @@ export type Camera = Record<"x" | "y" | "zoom", number>;
 /** From this zoom, every content point can be centered. The pan range shrinks to zero at a zoom of 1. */
 export const FULL_PAN_ZOOM = 1.5;
 const MIN_ZOOM_LIMIT = 3;
-
-function clampValue(value: number, min: number, max: number): number {
-  "worklet";
-  return Math.min(Math.max(value, min), max);
-}
 
 export function getFitScale({ viewSize, contentBounds }: ViewportLayout): number {
   "worklet";

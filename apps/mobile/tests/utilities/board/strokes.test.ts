@@ -1,7 +1,7 @@
 import { findErasedStrokeIds } from "@/utilities/board/eraser";
-import { getSegmentDistance } from "@/utilities/board/geometry";
 import { buildStrokePath } from "@/utilities/board/strokePath";
 import { simplifyStroke } from "@/utilities/board/strokePoints";
+import { getSegmentDistance } from "@/utilities/geometry";
 
 import { createPoints, createStroke } from "../../support/boardFactories";
 

@@ -1,6 +1,11 @@
 // Every function is a worklet, and a worklet can call only those that are declared above it.
 import type { Point } from "@/utilities/viewport/viewport";
 
+export function clampValue(value: number, min: number, max: number): number {
+  "worklet";
+  return Math.min(Math.max(value, min), max);
+}
+
 export function getDistance(first: Point, second: Point): number {
   "worklet";
   return Math.hypot(second.x - first.x, second.y - first.y);
@@ -23,7 +28,7 @@ export function getSegmentDistance(point: Point, start: Point, end: Point): numb
   "worklet";
   const squaredLength = (end.x - start.x) ** 2 + (end.y - start.y) ** 2;
   const projection = (point.x - start.x) * (end.x - start.x) + (point.y - start.y) * (end.y - start.y);
-  const fraction = squaredLength === 0 ? 0 : Math.min(1, Math.max(0, projection / squaredLength));
+  const fraction = squaredLength === 0 ? 0 : clampValue(projection / squaredLength, 0, 1);
   return getDistance(point, interpolatePoint(start, end, fraction));
 }
 
