@@ -1,6 +1,7 @@
 """The fan-out of live display states to an event's devices."""
 
 import asyncio
+from collections.abc import Callable
 from datetime import datetime, timedelta
 from functools import partial
 from typing import NamedTuple
@@ -40,6 +41,7 @@ EMPTY_CONTENT = LiveDisplayContent(match=None, teams=[], more_team_count=0)
 class DisplayPass(NamedTuple):
     event_key: str
     schedule_index: ScheduleIndex
+    hash_content: Callable[[LiveDisplayContent], str]
     data_as_of: datetime
 
 
@@ -73,9 +75,8 @@ class LiveDisplayService:
     async def update_due_events(self) -> None:
         while claimed_event := await self._claim_due_event():
             schedule, data_as_of = claimed_event
-            display_pass = DisplayPass(
-                schedule.event_key, index_schedule(schedule, self._clock()), data_as_of
-            )
+            index = index_schedule(schedule, self._clock())
+            display_pass = DisplayPass(schedule.event_key, index, create_content_hasher(index), data_as_of)
             await asyncio.gather(*(self._update_range(display_pass, *id_range) for id_range in ID_RANGES))
 
     def end_display(self, display: RunningDisplay) -> None:
@@ -122,7 +123,7 @@ class LiveDisplayService:
         Progress is committed before the pushes are sent, so that no activity is started twice. A crash in
         between loses one update, which the next change or heartbeat replaces.
         """
-        event_key, index, data_as_of = display_pass
+        event_key, index, hash_content, data_as_of = display_pass
         now = self._clock()
         query = (
             select(
@@ -144,7 +145,6 @@ class LiveDisplayService:
         )
         states: list[tuple[PushToken, LiveDisplayState]] = []
         progress_rows = []
-        hash_content = create_content_hasher(index)
         async with self._sessions.begin() as session:
             rows = (await session.execute(query)).all()
             for device_id, followed, primary_team, apns_environment, *columns in rows[:BATCH_SIZE]:
