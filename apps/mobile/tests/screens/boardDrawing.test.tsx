@@ -4,6 +4,7 @@ import { MAX_POINT_COUNT } from "@/utilities/board/board";
 
 import { createAutoBoard, createPenStrokes, createStroke } from "../support/boardFactories";
 import { PHONE } from "../support/fakeDevice";
+import { pressButton } from "../support/renderApp";
 import {
   chooseMatch,
   getButton,
@@ -13,7 +14,6 @@ import {
   LINE,
   listStrokePaths,
   listStrokes,
-  pressButton,
   readSavedBoard,
   renderBoard,
   selectOption,

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-
 import { createAutoBoard, createStroke } from "../support/boardFactories";
 import { createMatch, createPlayoff, createSchedule } from "../support/factories";
 import { FakeServer } from "../support/fakeServer";
-import { advanceTime, renderApp } from "../support/renderApp";
+import { advanceTime, pressButton, renderApp } from "../support/renderApp";
 import {
   chooseMatch,
   getButton,
@@ -15,7 +15,6 @@ import {
   listStrokes,
   measureCanvas,
   openMenuPage,
-  pressButton,
   readSavedBoard,
   renderBoard,
   selectOption,

@@ -6,7 +6,7 @@ import { SAVE_DELAY_MS } from "@/stores/boardStore";
 import { createAutoBoard } from "../support/boardFactories";
 import { EVENT_KEY } from "../support/factories";
 import { setAppState } from "../support/fakeDevice";
-import { advanceTime, renderApp } from "../support/renderApp";
+import { advanceTime, pressButton, renderApp } from "../support/renderApp";
 import {
   getButton,
   getCanvasPoint,
@@ -14,7 +14,6 @@ import {
   LINE,
   listStrokePaths,
   listStrokes,
-  pressButton,
   readSavedBoard,
   relaunchBoard,
   renderBoard,

@@ -5,7 +5,7 @@ import { SAVE_DELAY_MS } from "@/stores/boardStore";
 import { createAutoBoard } from "../support/boardFactories";
 import { createCard, storeCards } from "../support/cards";
 import { createEvent, createFollowing, NOW_MS } from "../support/factories";
-import { advanceTime, storeValue } from "../support/renderApp";
+import { advanceTime, pressButton, storeValue } from "../support/renderApp";
 import {
   chooseMatch,
   getButton,
@@ -14,7 +14,6 @@ import {
   LINE,
   listStrokes,
   openMenuPage,
-  pressButton,
   relaunchBoard,
   renderBoard,
   selectOption,

@@ -4,15 +4,10 @@ import { DAY_MS, MINUTE_MS } from "@/utilities/time/duration";
 
 import { createMatch } from "../support/factories";
 import { createFakeNetwork } from "../support/fakeDevice";
-import { advanceTime, renderApp } from "../support/renderApp";
+import { advanceTime, pressButton, renderApp } from "../support/renderApp";
 
 const getRow = (label) => screen.getByRole("button", { name: new RegExp(`^${label},`) });
 const getPanel = () => screen.getByTestId("queue-panel");
-
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
 
 async function openTab(name) {
   await fireEvent.press(screen.getByRole("tab", { name }));

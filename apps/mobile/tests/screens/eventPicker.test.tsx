@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createEvent, createMatch, createSchedule, createTeam, createTime } from "../support/factories";
 import { FakeServer } from "../support/fakeServer";
-import { advanceTime, renderApp } from "../support/renderApp";
+import { pressButton, renderApp } from "../support/renderApp";
 
 const upcomingEvent = createEvent({
   key: "2027qcmo",
@@ -17,11 +17,6 @@ function createServer() {
     schedule: createSchedule([createMatch(1)]),
     teams: [createTeam(101), createTeam(104)]
   });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
 }
 
 test("events in progress come before upcoming ones", async () => {

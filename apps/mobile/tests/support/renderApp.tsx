@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, renderRouter } from "expo-router/testing-library";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
 import { createHttpClient } from "@/api/httpClient";
 import { ServicesContext } from "@/services/services";
@@ -73,4 +73,9 @@ export async function renderApp({
     ...services
   };
   return launchApp(server, allServices, path);
+}
+
+export async function pressButton(name) {
+  await fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime();
 }

@@ -8,7 +8,7 @@ import { SAVE_DELAY_MS } from "@/stores/boardStore";
 import { createMatch, createTime, EVENT_KEY } from "./factories";
 import { TABLET } from "./fakeDevice";
 import { FakeTouchscreen } from "./fakeTouchscreen";
-import { advanceTime, renderApp, storeValue } from "./renderApp";
+import { advanceTime, pressButton, renderApp, storeValue } from "./renderApp";
 
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
 
@@ -39,11 +39,6 @@ export const listStrokePaths = () => listStrokes().map((stroke) => stroke.props.
 export function getTokenCenter(station) {
   const [{ translateX }, { translateY }] = StyleSheet.flatten(getToken(station).props.style).transform;
   return { x: Math.round(translateX + 22), y: Math.round(translateY + 22) };
-}
-
-export async function pressButton(name) {
-  await fireEvent.press(getButton(name));
-  await advanceTime();
 }
 
 export async function selectOption(name) {

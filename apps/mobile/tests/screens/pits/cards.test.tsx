@@ -1,13 +1,8 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import { createCard, storeCards } from "../../support/cards";
-import { advanceTime } from "../../support/renderApp";
+import { pressButton } from "../../support/renderApp";
 import { queryRow, renderPits, searchFor } from "../../support/renderPits";
-
-async function pressRobotCard() {
-  await fireEvent.press(screen.getByRole("button", { name: "Robot card" }));
-  await advanceTime();
-}
 
 test("the robot name on a card finds its team", async () => {
   await storeCards([createCard(1234, { robotName: "Kestrel" })]);
@@ -22,7 +17,7 @@ test("Robot card opens the team's card", async () => {
   await storeCards([createCard(1234)]);
   const { getPathname } = await renderPits({ path: "/pits?team=1234" });
 
-  await pressRobotCard();
+  await pressButton("Robot card");
 
   expect(getPathname()).toBe("/robot/2027-1234");
 });
@@ -30,7 +25,7 @@ test("Robot card opens the team's card", async () => {
 test("Robot card opens the editor for a team without a card", async () => {
   await renderPits({ path: "/pits?team=1234" });
 
-  await pressRobotCard();
+  await pressButton("Robot card");
 
   expect(screen.getByDisplayValue("1234")).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import { createTeam } from "../../support/factories";
 import { createPitMap } from "../../support/pitFactories";
-import { advanceTime } from "../../support/renderApp";
+import { advanceTime, pressButton } from "../../support/renderApp";
 import {
   getSearchField,
   queryCue,
@@ -15,8 +15,8 @@ import {
   TEAMS
 } from "../../support/renderPits";
 
-async function pressControl(role, name) {
-  await fireEvent.press(screen.getByRole(role, { name }));
+async function showList() {
+  await fireEvent.press(screen.getByRole("radio", { name: "List" }));
   await advanceTime();
 }
 
@@ -50,9 +50,9 @@ test("a search without results says so", async () => {
 
 test("choosing a team in the list returns to the map", async () => {
   await renderPits();
-  await pressControl("radio", "List");
+  await showList();
 
-  await pressControl("button", /^Team 1234,/);
+  await pressButton(/^Team 1234,/);
 
   expect(queryMap()).toBeOnTheScreen();
   expectPanelText("Pit A2");
@@ -60,9 +60,9 @@ test("choosing a team in the list returns to the map", async () => {
 
 test("choosing a team whose pit is not on the map stays in the list", async () => {
   await renderPits({ teams: [...TEAMS, createTeam(9, { pitAddress: "Gym" })], pitMap: createPitMap(TEAMS) });
-  await pressControl("radio", "List");
+  await showList();
 
-  await pressControl("button", /^Team 9,/);
+  await pressButton(/^Team 9,/);
 
   expect(queryMap()).toBeNull();
   expectPanelText("Pit Gym · Not on the map");
@@ -72,7 +72,7 @@ test("a row reads as one sentence with the map's cues", async () => {
   const { server } = await renderPits({ followedTeams: [101] });
   await act(async () => server.pushStatus("q1", "onDeck"));
 
-  await pressControl("radio", "List");
+  await showList();
 
   expect(queryRow(101)).toHaveAccessibleName(
     "Team 101, Pit A1, following, Qualification 1 On deck, Waiting for inspection, number 2 in line"
@@ -96,7 +96,7 @@ test("the panel tells an untracked inspection from a failed one", async () => {
 test("following a team in the panel fills its pit", async () => {
   await renderPits({ path: "/pits?team=1234" });
 
-  await pressControl("button", "Follow 1234");
+  await pressButton("Follow 1234");
 
   expect(queryCue(1234, "followed-fill")).toBeOnTheScreen();
 });
@@ -106,10 +106,10 @@ test("Match detail opens the same team's panel twice in a row", async () => {
 
   for (let count = 0; count < 2; count++) {
     await act(async () => router.push("/match/q1"));
-    await pressControl("button", "Find 101 on the pit map");
+    await pressButton("Find 101 on the pit map");
 
     expectPanelText("Pit A1");
-    await pressControl("button", "Close team details");
+    await pressButton("Close team details");
     expect(queryPanel()).toBeNull();
   }
 });
