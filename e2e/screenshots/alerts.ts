@@ -5,7 +5,7 @@ import { configurePhone, GRANTED } from "../support/fake-phone";
 
 const SETTINGS = { path: "/settings", primaryTeam: 1234, followedTeams: [10978] };
 
-async function turnOn(page: Page, ...titles: string[]): Promise<void> {
+async function enableSwitches(page: Page, ...titles: string[]): Promise<void> {
   for (const title of titles) await page.getByRole("switch", { name: new RegExp(`^${title}`) }).click();
 }
 
@@ -26,7 +26,7 @@ test("alerts with push", async ({ captureScreenshots, network, openApp, page }) 
   await configurePhone(page, { pushToken: "a1b2c3" });
   await network.stubApiResponse("/devices", { pushAvailable: true });
   await openApp(SETTINGS);
-  await turnOn(page, "Called to queue", "Announcements", "Live display");
+  await enableSwitches(page, "Called to queue", "Announcements", "Live display");
   await page.getByRole("radio", { name: "10 min" }).click();
   await centerText(page, "Works with the app closed");
   await captureScreenshots("alerts-push");
@@ -34,7 +34,7 @@ test("alerts with push", async ({ captureScreenshots, network, openApp, page }) 
 
 test("alerts without push", async ({ captureScreenshots, openApp, page }) => {
   await openApp(SETTINGS);
-  await turnOn(page, "Called to queue");
+  await enableSwitches(page, "Called to queue");
   await centerText(page, /This server isn't set up/);
   await captureScreenshots("alerts-no-push");
 });
@@ -42,7 +42,7 @@ test("alerts without push", async ({ captureScreenshots, openApp, page }) => {
 test("alerts without a token", async ({ captureScreenshots, network, openApp, page }) => {
   await network.stubApiResponse("/devices", { pushAvailable: true });
   await openApp(SETTINGS);
-  await turnOn(page, "Lunch");
+  await enableSwitches(page, "Lunch");
   await centerText(page, /This device isn't able/);
   await captureScreenshots("alerts-no-token");
 });
@@ -50,14 +50,14 @@ test("alerts without a token", async ({ captureScreenshots, network, openApp, pa
 test("alerts not registered", async ({ captureScreenshots, network, openApp, page }) => {
   await network.failApiRequests("/devices");
   await openApp(SETTINGS);
-  await turnOn(page, "Called to queue");
+  await enableSwitches(page, "Called to queue");
   await centerText(page, /doesn't have your alert settings/);
   await captureScreenshots("alerts-unregistered");
 });
 
 test("alerts offline", async ({ captureScreenshots, network, openApp, page }) => {
   await openApp(SETTINGS);
-  await turnOn(page, "Called to queue");
+  await enableSwitches(page, "Called to queue");
   await network.enableAirplaneMode();
   await centerText(page, "No live alerts while offline");
   await captureScreenshots("alerts-offline");
@@ -65,7 +65,7 @@ test("alerts offline", async ({ captureScreenshots, network, openApp, page }) =>
 
 test("alerts in the demo", async ({ captureScreenshots, openApp, page }) => {
   await openApp(SETTINGS);
-  await turnOn(page, "Demo event", "Lunch");
+  await enableSwitches(page, "Demo event", "Lunch");
   await centerText(page, /The demo runs on this device/);
   await captureScreenshots("alerts-demo");
 });
@@ -80,7 +80,7 @@ test("alerts with the permission denied", async ({ captureScreenshots, openApp, 
 test("live display refused", async ({ captureScreenshots, openApp, page }) => {
   await configurePhone(page, { canStartLiveDisplay: false });
   await openApp(SETTINGS);
-  await turnOn(page, "Live display");
+  await enableSwitches(page, "Live display");
   await centerText(page, "The live display couldn't start");
   await captureScreenshots("alerts-live-display-refused");
 });

@@ -18,7 +18,7 @@ import {
   renderBoard,
   selectOption,
   storeBoard,
-  UPRIGHT_CANVAS
+  PORTRAIT_CANVAS
 } from "../support/renderBoard";
 
 const CROSSING_LINE = [getCanvasPoint(320, 50), getCanvasPoint(320, 150)];
@@ -62,7 +62,7 @@ test.each(["Pen", "Arrow", "Circle", "Square"])(
 );
 
 test("on a phone, the colors open from one button and close on a choice", async () => {
-  await renderBoard({ window: PHONE, canvas: UPRIGHT_CANVAS });
+  await renderBoard({ window: PHONE, canvas: PORTRAIT_CANVAS });
 
   await pressButton("Color, Lime");
   await selectOption("White");
@@ -173,7 +173,7 @@ test.each([
 ])(
   "on a phone in portrait, team %d has its own alliance at the bottom",
   async (primaryTeam, own, opponent) => {
-    await renderBoard({ window: PHONE, canvas: UPRIGHT_CANVAS, primaryTeam });
+    await renderBoard({ window: PHONE, canvas: PORTRAIT_CANVAS, primaryTeam });
 
     expect(getTokenCenter(own).y).toBeGreaterThan(getTokenCenter(opponent).y + 300);
   }

@@ -60,7 +60,7 @@ export class FakeTouchscreen {
     }
   }
 
-  listHolders(pointer) {
+  listGesturesWithPointer(pointer) {
     return this.gestures.filter((gesture) => gesture.pointers.includes(pointer));
   }
 
@@ -84,7 +84,9 @@ export class FakeTouchscreen {
     await act(async () => {
       for (const { x, y } of points) {
         Object.assign(pointer, { x, y });
-        this.listHolders(pointer).forEach((gesture) => this.emitTouches(gesture, "move", [pointer]));
+        this.listGesturesWithPointer(pointer).forEach((gesture) =>
+          this.emitTouches(gesture, "move", [pointer])
+        );
       }
     });
   }
@@ -92,7 +94,7 @@ export class FakeTouchscreen {
   async removePointer(pointer, notifyGesture) {
     this.pointers = this.pointers.filter((other) => other !== pointer);
     await act(async () => {
-      this.listHolders(pointer).forEach(notifyGesture);
+      this.listGesturesWithPointer(pointer).forEach(notifyGesture);
       // The worklets mock runs `scheduleOnRN` callbacks from a timer.
       await jest.advanceTimersByTimeAsync(0);
     });

@@ -20,10 +20,10 @@ reanimatedMock.useSharedValue = function useSharedValue(initialValue) {
 };
 
 /** The field with its margins, at one point per inch. */
-const LEVEL_CANVAS = { width: 687.2, height: 325.7 };
-export const UPRIGHT_CANVAS = { width: 325.7, height: 687.2 };
+const LANDSCAPE_CANVAS = { width: 687.2, height: 325.7 };
+export const PORTRAIT_CANVAS = { width: 325.7, height: 687.2 };
 
-/** The canvas point over a field point, while the field is level, unflipped and not zoomed. */
+/** The canvas point over a field point, while the field is in landscape, unflipped and not zoomed. */
 export function getCanvasPoint(x, y) {
   return { x: x + 18, y: y + 4 };
 }
@@ -45,7 +45,7 @@ export async function selectOption(name) {
   await fireEvent.press(screen.getByRole("radio", { name }));
 }
 
-export async function measureCanvas(layout = LEVEL_CANVAS) {
+export async function measureCanvas(layout = LANDSCAPE_CANVAS) {
   await advanceTime();
   await fireEvent(screen.getByTestId("board-canvas"), "layout", { nativeEvent: { layout } });
 }

@@ -14,7 +14,7 @@ SETTING_NAMES = ["APP_IDENTIFIER", "APPLE_TEAM_ID", "ANDROID_CERT_FINGERPRINTS"]
 
 @pytest.fixture
 def fetch_path(monkeypatch):
-    async def fetch(path, **settings):
+    async def fetch_response(path, **settings):
         for name in SETTING_NAMES:
             monkeypatch.setenv(name, settings.get(name, ""))
         api = FastAPI()
@@ -22,7 +22,7 @@ def fetch_path(monkeypatch):
         async with httpx.AsyncClient(transport=httpx.ASGITransport(api), base_url="http://test") as client:
             return await client.get(path)
 
-    return fetch
+    return fetch_response
 
 
 async def test_page_is_under_30_kb(fetch_path):

@@ -33,7 +33,7 @@ interface BoardHeaderProps {
 
 export function BoardHeader({ editor, onFlip, onOpenPage }: BoardHeaderProps): ReactNode {
   const styles = useStyles();
-  const { isUpright, isTablet } = useBoardLayout();
+  const { isPortrait, isTablet } = useBoardLayout();
   const summary = useQueueSummary();
   const { match } = editor;
   const label = getBoardLabel(match);
@@ -45,10 +45,10 @@ export function BoardHeader({ editor, onFlip, onOpenPage }: BoardHeaderProps): R
         options={PHASE_OPTIONS}
         value={editor.phase}
         onChange={editor.selectPhase}
-        style={isUpright && styles.fill}
+        style={isPortrait && styles.fill}
       />
       <IconButton
-        icon={isUpright ? FlipHorizontal2 : FlipVertical2}
+        icon={isPortrait ? FlipHorizontal2 : FlipVertical2}
         label="Flip the field"
         shape="square"
         onPress={onFlip}
@@ -73,7 +73,7 @@ export function BoardHeader({ editor, onFlip, onOpenPage }: BoardHeaderProps): R
         <View style={[styles.fill, styles.countdown]}>
           {summary?.kind === "match" && <BoardCountdown summary={summary} openMatchId={match?.id} />}
         </View>
-        {!isUpright && viewControls}
+        {!isPortrait && viewControls}
         {isTablet && (
           <IconButton
             icon={Share}
@@ -89,7 +89,7 @@ export function BoardHeader({ editor, onFlip, onOpenPage }: BoardHeaderProps): R
           onPress={() => onOpenPage({ kind: "menu" })}
         />
       </View>
-      {isUpright && <View style={styles.row}>{viewControls}</View>}
+      {isPortrait && <View style={styles.row}>{viewControls}</View>}
     </>
   );
 }

@@ -29,16 +29,16 @@ interface BoardWorkspaceProps {
 export function BoardWorkspace({ selection, onSelectMatch }: BoardWorkspaceProps): ReactNode {
   const editor = useBoardEditor(getSelectedMatch(selection, useScheduleItems()));
   const tools = useDrawingTools();
-  const { isUpright, toolbar, canvasMargins } = useBoardLayout();
+  const { isPortrait, toolbar, canvasMargins } = useBoardLayout();
   const hasSaveFailed = useHasSaveFailed();
   const replayOffer = useReplayOffer(editor);
   const [isFlipped, setIsFlipped] = useState(false);
   const [page, setPage] = useState<SheetPage | null>(null);
   // The match as selected, so that the field does not turn around when a playoff's teams are decided.
   const ownAlliance = getOwnAlliance(selection.match, useFollowing());
-  const rotation = getRotation({ isUpright, isFlipped, ownAlliance });
+  const rotation = getRotation({ isPortrait, isFlipped, ownAlliance });
   // Another board, or content bounds of another shape, start with a fitted camera.
-  const canvasKey = [editor.boardKey, isUpright, editor.field.width, editor.field.height].join();
+  const canvasKey = [editor.boardKey, isPortrait, editor.field.width, editor.field.height].join();
 
   return (
     <View style={styles.workspace}>

@@ -4,7 +4,7 @@ import { Circle, G, Path, Rect } from "react-native-svg";
 import { SvgLabel } from "@/components/common/SvgLabel";
 import { useColors } from "@/theme/theme";
 import { FONT } from "@/theme/tokens";
-import { getRotation, getShapeRect, getUprightSquareSide, type MapPit } from "@/utilities/pits/mapGeometry";
+import { getRotation, getShapeRect, getInscribedSquareSide, type MapPit } from "@/utilities/pits/mapGeometry";
 
 // Lengths are percentages of the pit's shorter side.
 const MAX_FONT_SIZE = 31;
@@ -37,7 +37,7 @@ export const PitMarker = memo(function PitMarker({
   const isAssigned = teamNumber !== undefined;
   const text = String(teamNumber ?? pit.address);
   const fontSize = Math.min(MAX_FONT_SIZE, MAX_TEXT_WIDTH / (text.length * DIGIT_WIDTH));
-  const badgeOffset = (getUprightSquareSide(pit) * BADGE_OFFSET) / 100;
+  const badgeOffset = (getInscribedSquareSide(pit) * BADGE_OFFSET) / 100;
   const getBadgeTransform = (direction: -1 | 1): string =>
     `translate(${pit.x + direction * badgeOffset} ${pit.y - badgeOffset}) scale(${unit})`;
 

@@ -29,7 +29,7 @@ export interface LiveInput {
   uncommitted: SharedValue<Interaction | null>;
 }
 
-/** Runs `reduceInput` on the UI thread. React hears of an interaction once, through `onFinish`. */
+/** Runs `reduceInput` on the UI thread. React receives an interaction once, through `onFinish`. */
 export function useBoardGestures(
   context: InteractionContext,
   { camera, setCamera }: Viewport,

@@ -7,7 +7,7 @@ import { useLayout } from "@/layout/useLayout";
 const BACK_GESTURE_WIDTH = 32;
 
 export interface BoardLayout {
-  isUpright: boolean;
+  isPortrait: boolean;
   isTablet: boolean;
   /** "column" and "columns" stand beside the field, and "row" lies below it. */
   toolbar: "column" | "columns" | "row";
@@ -19,13 +19,13 @@ export function useBoardLayout(): BoardLayout {
   const { width, height } = useWindowDimensions();
   const { isWide, isShort, pagePadding } = useLayout();
   const insets = useSafeAreaInsets();
-  const isUpright = height > width;
+  const isPortrait = height > width;
   const isTablet = isWide && !isShort;
-  const levelToolbar = isTablet ? "row" : "columns";
-  const toolbar = isUpright ? "column" : levelToolbar;
+  const landscapeToolbar = isTablet ? "row" : "columns";
+  const toolbar = isPortrait ? "column" : landscapeToolbar;
   const getMargin = (inset: number): number => Math.max(0, BACK_GESTURE_WIDTH - pagePadding - inset);
   return {
-    isUpright,
+    isPortrait,
     isTablet,
     toolbar,
     canvasMargins: {

@@ -15,15 +15,15 @@ export interface FieldView extends Size {
 export const FIELD_MARGIN = { end: 18, side: 4 };
 
 interface RotationOptions {
-  isUpright: boolean;
+  isPortrait: boolean;
   isFlipped: boolean;
   ownAlliance: Alliance;
 }
 
-/** Unless it is flipped, an upright field has `ownAlliance` at the bottom and a level one has blue on the left. */
-export function getRotation({ isUpright, isFlipped, ownAlliance }: RotationOptions): number {
-  const uprightRotation = ownAlliance === "red" ? 90 : 270;
-  return ((isUpright ? uprightRotation : 0) + (isFlipped ? 180 : 0)) % 360;
+/** Unless it is flipped, a portrait field has `ownAlliance` at the bottom and a landscape one has blue on the left. */
+export function getRotation({ isPortrait, isFlipped, ownAlliance }: RotationOptions): number {
+  const portraitRotation = ownAlliance === "red" ? 90 : 270;
+  return ((isPortrait ? portraitRotation : 0) + (isFlipped ? 180 : 0)) % 360;
 }
 
 export function getContentBounds(view: FieldView): Bounds {

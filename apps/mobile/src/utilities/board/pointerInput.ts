@@ -84,7 +84,7 @@ function movePointers(
   return { input: { ...input, interaction: moved.interaction }, camera: moved.camera };
 }
 
-/** Whatever the fingers were doing was a palm's doing. They stay ignored until all have lifted. */
+/** Discards the fingers' interaction as palm input. They stay ignored until all have lifted. */
 function activateStylus(context: InteractionContext, step: InputStep, stylus: Pointer): InputStep {
   "worklet";
   const { input, camera } = discardInteraction(step);

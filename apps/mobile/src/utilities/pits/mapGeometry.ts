@@ -23,15 +23,15 @@ export function getRotation({ x, y, angle }: MapShape): string | undefined {
   return angle === 0 ? undefined : `rotate(${angle} ${x} ${y})`;
 }
 
-/** The size of the upright box around the rotated shape. */
+/** The size of the axis-aligned box around the rotated shape. */
 export function getRotatedSize({ width, height, angle }: MapShape): Size {
   const direction = rotatePoint({ x: 1, y: 0 }, angle);
   const [cosine, sine] = [Math.abs(direction.x), Math.abs(direction.y)];
   return { width: width * cosine + height * sine, height: width * sine + height * cosine };
 }
 
-/** The side of the largest upright square that fits in the center of the rotated shape. */
-export function getUprightSquareSide(shape: MapShape): number {
+/** The side of the largest axis-aligned square that fits in the center of the rotated shape. */
+export function getInscribedSquareSide(shape: MapShape): number {
   const side = Math.min(shape.width, shape.height);
   return side / getRotatedSize({ ...shape, width: 1, height: 1 }).width;
 }

@@ -74,7 +74,7 @@ describe("findErasedStrokeIds", () => {
     expect(isErased("pen", createPoints([50, 50]), createPoints([54, 54]))).toBe(true);
   });
 
-  test("spares a line that the swipe only runs beside", () => {
+  test("does not find a line that the swipe only runs beside", () => {
     expect(isErased("pen", DIAGONAL, createPoints([20, 0], [120, 100]))).toBe(false);
   });
 
