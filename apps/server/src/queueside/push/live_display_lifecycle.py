@@ -42,18 +42,18 @@ class DisplayPush(NamedTuple):
     token_value: str
 
 
+def _hash_bytes(data: bytes) -> str:
+    return hashlib.blake2b(data, digest_size=8).hexdigest()
+
+
 def create_content_hasher(index: ScheduleIndex) -> Callable[[LiveDisplayContent], str]:
-    """Return a hash function for contents built from `index`, whose shared parts it serializes only once."""
-    match_json = to_json(index.next_match)
-    team_jsons = {number: to_json(team) for number, team in index.teams.items()}
+    """Return a hash function for contents built from `index`, whose shared parts it hashes only once."""
+    match_hash = _hash_bytes(to_json(index.next_match))
+    team_hashes = {number: _hash_bytes(to_json(team)) for number, team in index.teams.items()}
 
     def hash_content(content: LiveDisplayContent) -> str:
-        parts = [
-            match_json,
-            *(team_jsons[team.number] for team in content.teams),
-            b"%d" % content.more_team_count,
-        ]
-        return hashlib.blake2b(b"".join(parts), digest_size=8).hexdigest()
+        teams_hash = "".join([team_hashes[team.number] for team in content.teams])
+        return _hash_bytes(f"{match_hash}{teams_hash}{content.more_team_count}".encode())
 
     return hash_content
 
@@ -75,24 +75,34 @@ def plan_pushes(
         return [], progress
 
     update_token = get_update_token(device)
-    end_pushes = [DisplayPush(LiveDisplayEvent.END, update_token)] if update_token else []
     # Data this old means that polling has stopped, as it does when an event leaves a final unplayed.
     if phase is LiveDisplayPhase.ENDED or now - data_as_of > MAX_IDLE_DURATION:
-        return end_pushes, DisplayProgress(None, None, False, None, None)
+        return _plan_end(update_token), DisplayProgress(None, None, False, None, None)
 
-    start_token = device.push_to_start_token if device.platform == Platform.IOS else device.push_token
-    start_pushes = [DisplayPush(LiveDisplayEvent.START, start_token)] if start_token else []
-    # The token of an activity that a push started arrives with the app's next registration.
-    started_progress = DisplayProgress(None, None, True, content_hash, data_as_of)
     if update_token is None:
+        start_pushes, started_progress = _plan_start(device, content_hash, data_as_of)
         if start_pushes and phase is LiveDisplayPhase.QUEUING and not progress.has_display_started:
             return start_pushes, started_progress
         return [], progress
-    if progress.live_activity_started_at and now - progress.live_activity_started_at >= RENEWAL_AGE:
-        return start_pushes + end_pushes, started_progress
 
-    is_recent = progress.display_updated_at and data_as_of - progress.display_updated_at < HEARTBEAT_INTERVAL
-    if is_recent and content_hash == progress.display_content_hash:
+    activity_token, started_at, has_started, sent_hash, updated_at = progress
+    if started_at and now - started_at >= RENEWAL_AGE:
+        start_pushes, started_progress = _plan_start(device, content_hash, data_as_of)
+        return start_pushes + _plan_end(update_token), started_progress
+    if content_hash == sent_hash and updated_at and data_as_of - updated_at < HEARTBEAT_INTERVAL:
         return [], progress
-    updated_progress = progress._replace(display_content_hash=content_hash, display_updated_at=data_as_of)
+    updated_progress = DisplayProgress(activity_token, started_at, has_started, content_hash, data_as_of)
     return [DisplayPush(LiveDisplayEvent.UPDATE, update_token)], updated_progress
+
+
+def _plan_start(
+    device: DisplayDevice, content_hash: str, data_as_of: datetime
+) -> tuple[list[DisplayPush], DisplayProgress]:
+    start_token = device.push_to_start_token if device.platform == Platform.IOS else device.push_token
+    pushes = [DisplayPush(LiveDisplayEvent.START, start_token)] if start_token else []
+    # The token of an activity that a push started arrives with the app's next registration.
+    return pushes, DisplayProgress(None, None, True, content_hash, data_as_of)
+
+
+def _plan_end(update_token: str | None) -> list[DisplayPush]:
+    return [DisplayPush(LiveDisplayEvent.END, update_token)] if update_token else []

@@ -96,9 +96,10 @@ def build_content(
     index: ScheduleIndex, followed: Iterable[int], primary_team: int | None
 ) -> LiveDisplayContent:
     """List `primary_team` first, then the other `followed` teams in the order in which they play."""
-    numbers = sorted(
-        index.teams.keys() & followed, key=lambda number: (number != primary_team, index.team_ranks[number])
-    )
+    numbers = sorted(index.teams.keys() & followed, key=index.team_ranks.__getitem__)
+    if primary_team in numbers:
+        numbers.remove(primary_team)
+        numbers.insert(0, primary_team)
     teams = [index.teams[number] for number in numbers[:MAX_DISPLAYED_TEAM_COUNT]]
     return LiveDisplayContent(match=index.next_match, teams=teams, more_team_count=len(numbers) - len(teams))
 
