@@ -3,8 +3,7 @@
 import asyncio
 import logging
 import time
-from collections.abc import Awaitable, Iterator
-from contextlib import contextmanager
+from collections.abc import Awaitable
 
 from queueside.database import DATABASE_ERRORS, describe_database_error
 
@@ -15,10 +14,9 @@ DATABASE_ERROR_LOG_INTERVAL_SECONDS = 10
 next_log_times: dict[str, float] = {}
 
 
-@contextmanager
-def log_failure(operation_name: str) -> Iterator[None]:
+async def run_logging_failure(operation_name: str, operation: Awaitable[None]) -> None:
     try:
-        yield
+        await operation
     except DATABASE_ERRORS as error:
         if time.monotonic() >= next_log_times.get(operation_name, 0):
             next_log_times[operation_name] = time.monotonic() + DATABASE_ERROR_LOG_INTERVAL_SECONDS
@@ -67,7 +65,6 @@ class BackgroundTasks:
 
     async def _run_operation(self, key: str, operation: Awaitable[None]) -> None:
         try:
-            with log_failure(self._operation_name):
-                await operation
+            await run_logging_failure(self._operation_name, operation)
         finally:
             self._tasks.pop(key, None)

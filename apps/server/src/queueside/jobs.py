@@ -9,7 +9,7 @@ from typing import NamedTuple
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from queueside.background_tasks import BackgroundTasks, log_failure
+from queueside.background_tasks import BackgroundTasks, run_logging_failure
 from queueside.push.services import PushServices
 from queueside.retention import delete_expired_data
 from queueside.schedule.snapshot_listener import listen_for_snapshots
@@ -55,11 +55,6 @@ async def maintain_caches(services: Services) -> None:
     services.pits.evict_idle_events()
 
 
-async def run_job(job: Job) -> None:
-    with log_failure(job.name):
-        await job.run()
-
-
 def list_task_sets(services: Services) -> list[BackgroundTasks]:
     """Return the sets that hold the tasks that jobs start."""
     push = services.push
@@ -73,7 +68,7 @@ async def run_background_jobs(services: Services) -> AsyncIterator[None]:
 
     async def start_job(job: Job) -> None:
         if job.name not in job_runs:
-            job_runs.start(job.name, run_job(job))
+            job_runs.start(job.name, run_logging_failure(job.name, job.run()))
 
     # By default APScheduler drops a run that is more than a second late.
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None, "coalesce": True})
@@ -94,6 +89,5 @@ async def run_background_jobs(services: Services) -> AsyncIterator[None]:
         await job_runs.drain(DRAIN_TIMEOUT_SECONDS)
         await asyncio.gather(*(tasks.drain(DRAIN_TIMEOUT_SECONDS) for tasks in list_task_sets(services)))
         if services.push:
-            with log_failure("Alert dispatch"):
-                await services.push.alert_dispatcher.record_outcomes()
+            await run_logging_failure("Alert dispatch", services.push.alert_dispatcher.record_outcomes())
         await services.engine.dispose()
