@@ -11,13 +11,12 @@ from sqlalchemy import (
     URL,
     DateTime,
     MetaData,
-    TableValuedAlias,
     Text,
+    bindparam,
     cast,
     column,
     exc,
     func,
-    literal,
     make_url,
 )
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
@@ -76,17 +75,20 @@ def describe_database_error(error: BaseException) -> str:
     return str(error).partition("\n")[0]
 
 
-def bind_rows(
-    columns: Sequence[InstrumentedAttribute[Any]], rows: Iterable[Sequence[object]]
-) -> TableValuedAlias:
-    """Return `rows` as a table with the names and types of `columns`, for one statement on thousands of rows.
+class RowsParameter:
+    """A parameter that a statement reads as `table`, with the names and types of `columns`.
 
-    They are bound as one JSON document, because psycopg encodes arrays in Python and several times slower.
+    Its thousands of rows are bound as one JSON document, because psycopg encodes arrays in Python and several
+    times slower.
     """
-    names = [attribute.key for attribute in columns]
-    document = to_json([dict(zip(names, row, strict=True)) for row in rows]).decode()
-    return (
-        func.json_to_recordset(cast(literal(document, Text), JSON))
-        .table_valued(*(column(attribute.key, attribute.type) for attribute in columns))
-        .render_derived(with_types=True)
-    )
+
+    def __init__(self, columns: Sequence[InstrumentedAttribute[Any]]) -> None:
+        self._names = [attribute.key for attribute in columns]
+        self.table = (
+            func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
+            .table_valued(*(column(attribute.key, attribute.type) for attribute in columns))
+            .render_derived(with_types=True)
+        )
+
+    def bind_rows(self, rows: Iterable[Sequence[object]]) -> dict[str, str]:
+        return {"rows": to_json([dict(zip(self._names, row, strict=True)) for row in rows]).decode()}

@@ -33,7 +33,7 @@ class Services:
         self.clock = clock
         self.engine = create_database_engine(settings.database_url)
         self.sessions = sessions = async_sessionmaker(self.engine, expire_on_commit=False)
-        self.push = PushServices(push_gateway, sessions, clock) if push_gateway else None
+        self.push = PushServices(push_gateway, self.engine, clock) if push_gateway else None
 
         self.events = EventService(queue_source, sessions, clock)
         self.sockets = SocketServer()

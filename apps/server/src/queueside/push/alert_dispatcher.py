@@ -8,12 +8,17 @@ No sequence loses one.
 from datetime import datetime, timedelta
 from functools import lru_cache, partial
 
-from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from queueside.background_tasks import BackgroundTasks
 from queueside.clock import Clock
-from queueside.database import SessionFactory, bind_rows
-from queueside.devices.models import Device
+from queueside.push.alert_statements import (
+    DELETE_FINISHED_ALERTS,
+    FINISHED_ROWS,
+    LEASE_DUE_ALERTS,
+    RETRY_ROWS,
+    SCHEDULE_RETRIES,
+)
 from queueside.push.delivery import (
     CALL_TIMEOUT_SECONDS,
     MAX_CONCURRENT_CALL_COUNT,
@@ -21,11 +26,12 @@ from queueside.push.delivery import (
     attempt_call,
 )
 from queueside.push.gateway import PushGateway
-from queueside.push.models import OutboxAlert
 from queueside.push.schemas import AlertPayload, PushToken
 
 LEASE_DURATION = timedelta(seconds=CALL_TIMEOUT_SECONDS + 3)
-CAPACITY_WAIT_SECONDS = 0.1
+# The next batch is leased while this one is in flight.
+LEASE_BATCH_SIZE = MAX_CONCURRENT_CALL_COUNT // 2
+CAPACITY_WAIT_SECONDS = 0.02
 
 
 @lru_cache(maxsize=256)
@@ -35,12 +41,12 @@ def parse_payload(payload_json: str) -> AlertPayload:
 
 class AlertDispatcher:
     def __init__(
-        self, gateway: PushGateway, failures: DeliveryFailures, sessions: SessionFactory, clock: Clock
+        self, gateway: PushGateway, failures: DeliveryFailures, engine: AsyncEngine, clock: Clock
     ) -> None:
         self.tasks = BackgroundTasks("Alert send")
         self._gateway = gateway
         self._failures = failures
-        self._sessions = sessions
+        self._engine = engine
         self._clock = clock
         # The next attempt of each attempted row, by id. None means that the row is to be deleted.
         self._outcomes: dict[int, datetime | None] = {}
@@ -49,55 +55,31 @@ class AlertDispatcher:
         """Start a task for each due alert, so that a slow token delays no other."""
         while True:
             await self.record_outcomes()
-            capacity = MAX_CONCURRENT_CALL_COUNT - len(self.tasks)
-            if await self._start_sends(capacity) < capacity:
+            batch_size = min(LEASE_BATCH_SIZE, MAX_CONCURRENT_CALL_COUNT - len(self.tasks))
+            if batch_size == 0:
+                await self.tasks.wait_for_all(CAPACITY_WAIT_SECONDS)
+            elif await self._start_sends(batch_size) < batch_size:
                 return
-            await self.tasks.wait_for_all(CAPACITY_WAIT_SECONDS)
 
     async def record_outcomes(self) -> None:
         """Outcomes stay in memory until committed, so this process repeats no alert after an outage."""
         outcomes = dict(self._outcomes)
         if not outcomes:
             return
-        async with self._sessions.begin() as session:
+        async with self._engine.begin() as connection:
             if rows := [(alert_id,) for alert_id, retry_at in outcomes.items() if retry_at is None]:
-                finished = bind_rows([OutboxAlert.id], rows)
-                await session.execute(delete(OutboxAlert).where(OutboxAlert.id == finished.c.id))
+                await connection.execute(DELETE_FINISHED_ALERTS, FINISHED_ROWS.bind_rows(rows))
             if retry_rows := [(alert_id, retry_at) for alert_id, retry_at in outcomes.items() if retry_at]:
-                failed = bind_rows([OutboxAlert.id, OutboxAlert.due_at], retry_rows)
-                await session.execute(
-                    update(OutboxAlert)
-                    .where(OutboxAlert.id == failed.c.id)
-                    .values(due_at=failed.c.due_at, failure_count=OutboxAlert.failure_count + 1)
-                )
+                await connection.execute(SCHEDULE_RETRIES, RETRY_ROWS.bind_rows(retry_rows))
         for alert_id in outcomes:
             del self._outcomes[alert_id]
 
     async def _start_sends(self, max_count: int) -> int:
         """Lease at most `max_count` due rows and return their count."""
         now = self._clock()
-        due_ids = select(OutboxAlert.id).where(OutboxAlert.due_at <= now).order_by(OutboxAlert.id)
-        due = due_ids.limit(max_count).with_for_update(skip_locked=True).cte()
-        leased = (
-            update(OutboxAlert)
-            .where(OutboxAlert.id == due.c.id)
-            .values(due_at=now + LEASE_DURATION)
-            .returning(
-                OutboxAlert.id, OutboxAlert.device_id, OutboxAlert.payload_json, OutboxAlert.failure_count
-            )
-            .cte()
-        )
-        query = select(
-            leased.c.id,
-            leased.c.payload_json,
-            leased.c.failure_count,
-            Device.event_key,
-            Device.platform,
-            Device.push_token,
-            Device.apns_environment,
-        ).outerjoin_from(leased, Device, Device.id == leased.c.device_id)
-        async with self._sessions.begin() as session:
-            rows = (await session.execute(query.order_by(leased.c.id))).all()
+        parameters = {"now": now, "lease_end": now + LEASE_DURATION, "max_count": max_count}
+        async with self._engine.begin() as connection:
+            rows = (await connection.execute(LEASE_DUE_ALERTS, parameters)).all()
 
         for alert_id, payload_json, failure_count, event_key, platform, push_token, apns_environment in rows:
             payload = parse_payload(payload_json)

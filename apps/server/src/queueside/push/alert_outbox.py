@@ -5,26 +5,25 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import literal, select
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
-from queueside.database import bind_rows
 from queueside.devices.models import Device
 from queueside.push.alert_rules import AlertKey, build_alerts, find_due_keys, select_keys
-from queueside.push.models import NO_TEAM, OutboxAlert, RecordedAlert
+from queueside.push.alert_statements import ALERT_ROWS, INSERT_ALERTS, INSERT_NEW_KEYS, KEY_ROWS
+from queueside.push.models import NO_TEAM
 from queueside.push.schemas import AlertType
 from queueside.schedule.schemas import Schedule
 
 
 async def queue_alerts(
-    session: AsyncSession, previous: Schedule | None, current: Schedule, now: datetime
+    connection: AsyncConnection, previous: Schedule | None, current: Schedule, now: datetime
 ) -> None:
     due_keys = find_due_keys(previous, current, now)
     if not due_keys:
         return
-    device_keys = await select_device_keys(session, current.event_key, due_keys)
-    new_keys = await record_keys(session, current.event_key, device_keys)
+    device_keys = await select_device_keys(connection, current.event_key, due_keys)
+    new_keys = await record_keys(connection, current.event_key, device_keys)
 
     @cache
     def build_payloads(keys: tuple[AlertKey, ...]) -> list[str]:
@@ -35,13 +34,11 @@ async def queue_alerts(
         for device_id, keys in new_keys.items()
         for payload_json in build_payloads(tuple(keys))
     ]
-    columns = [OutboxAlert.device_id, OutboxAlert.payload_json]
-    values = select(bind_rows(columns, rows), literal(now, OutboxAlert.due_at.type))
-    await session.execute(insert(OutboxAlert).from_select([*columns, OutboxAlert.due_at], values))
+    await connection.execute(INSERT_ALERTS, {**ALERT_ROWS.bind_rows(rows), "now": now})
 
 
 async def select_device_keys(
-    session: AsyncSession, event_key: str, due_keys: list[AlertKey]
+    connection: AsyncConnection, event_key: str, due_keys: list[AlertKey]
 ) -> list[tuple[UUID, AlertKey]]:
     query = select(Device.id, Device.alert_types, Device.alerted_teams).where(
         Device.event_key == event_key, Device.push_token.is_not(None)
@@ -51,27 +48,19 @@ async def select_device_keys(
         query = query.where(Device.alerted_teams.overlap(list(teams)))
     return [
         (device_id, key)
-        for device_id, alert_types, alerted_teams in await session.execute(query)
+        for device_id, alert_types, alerted_teams in await connection.execute(query)
         for key in select_keys(due_keys, alert_types, alerted_teams)
     ]
 
 
 async def record_keys(
-    session: AsyncSession, event_key: str, device_keys: list[tuple[UUID, AlertKey]]
+    connection: AsyncConnection, event_key: str, device_keys: list[tuple[UUID, AlertKey]]
 ) -> dict[UUID, list[AlertKey]]:
     """Store `device_keys` and return those that were not stored before, by device id."""
-    columns = [RecordedAlert.device_id, RecordedAlert.type, RecordedAlert.item_id, RecordedAlert.team]
     rows = [(device_id, key.type.value, key.item_id, key.team or NO_TEAM) for device_id, key in device_keys]
-    statement = (
-        insert(RecordedAlert)
-        .from_select(
-            [*columns, RecordedAlert.event_key], select(bind_rows(columns, rows), literal(event_key))
-        )
-        .on_conflict_do_nothing()
-        .returning(RecordedAlert.device_id, RecordedAlert.type, RecordedAlert.item_id, RecordedAlert.team)
-    )
+    parameters = {**KEY_ROWS.bind_rows(rows), "event_key": event_key}
     new_keys = defaultdict(list)
-    for device_id, alert_type, item_id, team in await session.execute(statement):
+    for device_id, alert_type, item_id, team in await connection.execute(INSERT_NEW_KEYS, parameters):
         new_keys[device_id].append(
             AlertKey(AlertType(alert_type), item_id, None if team == NO_TEAM else team)
         )

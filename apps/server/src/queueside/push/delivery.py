@@ -7,8 +7,8 @@ from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
 from sqlalchemy import ARRAY, Text, any_, literal, select, update
+from sqlalchemy.ext.asyncio import AsyncEngine
 
-from queueside.database import SessionFactory
 from queueside.devices.models import Device
 from queueside.push.gateway import InvalidTokenError
 
@@ -25,8 +25,8 @@ MAX_CONCURRENT_CALL_COUNT = 1000
 class DeliveryFailures:
     """Collects failures, so that thousands of them cost one log line and one transaction."""
 
-    def __init__(self, sessions: SessionFactory) -> None:
-        self._sessions = sessions
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._engine = engine
         self._invalid_tokens: set[str] = set()
         self._error_counts: Counter[str] = Counter()
 
@@ -41,12 +41,12 @@ class DeliveryFailures:
             logger.warning("Push gateway calls failed: %s", dict(self._error_counts))
             self._error_counts.clear()
         if token_values := list(self._invalid_tokens):
-            async with self._sessions.begin() as session:
+            async with self._engine.begin() as connection:
                 for column in (Device.push_token, Device.live_activity_token, Device.push_to_start_token):
                     is_invalid = column == any_(literal(token_values, ARRAY(Text)))
                     # Waiting for a row could deadlock with a fan-out. The next call reports a skipped token.
                     device_ids = select(Device.id).where(is_invalid).with_for_update(skip_locked=True)
-                    await session.execute(
+                    await connection.execute(
                         update(Device).where(Device.id.in_(device_ids)).values({column: None})
                     )
             self._invalid_tokens.difference_update(token_values)

@@ -7,12 +7,10 @@ from functools import partial
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from queueside.clock import Clock
-from queueside.database import SessionFactory, bind_rows
 from queueside.devices.models import Device
-from queueside.events.models import Event
 from queueside.push.call_queue import GatewayCallQueue
 from queueside.push.gateway import PushGateway
 from queueside.push.live_display_lifecycle import (
@@ -23,7 +21,12 @@ from queueside.push.live_display_lifecycle import (
     plan_pushes,
 )
 from queueside.push.live_display_rules import ScheduleIndex, build_content, build_state, index_schedule
-from queueside.push.models import OutboxAlert
+from queueside.push.live_display_statements import (
+    CLAIM_DUE_EVENT,
+    LOCK_DEVICES,
+    PROGRESS_ROWS,
+    UPDATE_PROGRESS,
+)
 from queueside.push.schemas import LiveDisplayContent, LiveDisplayEvent, LiveDisplayState, PushToken
 from queueside.schedule.schemas import Schedule
 
@@ -34,7 +37,6 @@ BATCH_SIZE = 500
 # Device ids are random, so the halves are of equal size. One is computed while the other waits for
 # PostgreSQL.
 ID_RANGES = [(UUID(int=0), UUID(int=2**127 - 1)), (UUID(int=2**127), UUID(int=2**128 - 1))]
-PROGRESS_COLUMNS = [getattr(Device, name) for name in DisplayProgress._fields]
 EMPTY_CONTENT = LiveDisplayContent(match=None, teams=[], more_team_count=0)
 
 
@@ -65,11 +67,11 @@ def find_running_display(device: Device | None) -> RunningDisplay | None:
 
 class LiveDisplayService:
     def __init__(
-        self, gateway: PushGateway, call_queue: GatewayCallQueue, sessions: SessionFactory, clock: Clock
+        self, gateway: PushGateway, call_queue: GatewayCallQueue, engine: AsyncEngine, clock: Clock
     ) -> None:
         self._gateway = gateway
         self._call_queue = call_queue
-        self._sessions = sessions
+        self._engine = engine
         self._clock = clock
 
     async def update_due_events(self) -> None:
@@ -90,26 +92,9 @@ class LiveDisplayService:
 
     async def _claim_due_event(self) -> tuple[Schedule, datetime] | None:
         now = self._clock()
-        due_key = (
-            select(Event.key)
-            .where(
-                Event.version.is_not(None),
-                or_(
-                    Event.display_version.is_distinct_from(Event.version),
-                    Event.display_pass_at <= now - MAX_PASS_INTERVAL,
-                ),
-                exists().where(Device.event_key == Event.key, Device.is_display_enabled),
-                # Alerts go first: they compete with the displays for the processor and the gateway.
-                ~exists().where(OutboxAlert.due_at <= now),
-            )
-            .order_by(Event.display_pass_at.nulls_first())
-            .limit(1)
-            .with_for_update(key_share=True, skip_locked=True)
-        )
-        claim = update(Event).where(Event.key == due_key.scalar_subquery())
-        claim = claim.values(display_version=Event.version, display_pass_at=now)
-        async with self._sessions.begin() as session:
-            row = (await session.execute(claim.returning(Event.schedule_json, Event.data_as_of))).first()
+        parameters = {"now": now, "pass_cutoff": now - MAX_PASS_INTERVAL}
+        async with self._engine.begin() as connection:
+            row = (await connection.execute(CLAIM_DUE_EVENT, parameters)).first()
         return (Schedule.model_validate_json(row.schedule_json), row.data_as_of) if row else None
 
     async def _update_range(self, display_pass: DisplayPass, first_id: UUID, last_id: UUID) -> None:
@@ -125,28 +110,16 @@ class LiveDisplayService:
         """
         event_key, index, hash_content, data_as_of = display_pass
         now = self._clock()
-        query = (
-            select(
-                Device.id,
-                Device.followed,
-                Device.primary_team,
-                Device.apns_environment,
-                Device.platform,
-                Device.push_token,
-                Device.push_to_start_token,
-                *PROGRESS_COLUMNS,
-            )
-            .where(
-                Device.event_key == event_key, Device.is_display_enabled, Device.id.between(first_id, last_id)
-            )
-            .order_by(Device.id)
-            .limit(BATCH_SIZE + 1)
-            .with_for_update(key_share=True)
-        )
+        parameters = {
+            "event_key": event_key,
+            "first_id": first_id,
+            "last_id": last_id,
+            "max_count": BATCH_SIZE + 1,
+        }
         states: list[tuple[PushToken, LiveDisplayState]] = []
         progress_rows = []
-        async with self._sessions.begin() as session:
-            rows = (await session.execute(query)).all()
+        async with self._engine.begin() as connection:
+            rows = (await connection.execute(LOCK_DEVICES, parameters)).all()
             for device_id, followed, primary_team, apns_environment, *columns in rows[:BATCH_SIZE]:
                 platform, push_token, push_to_start_token, *progress_values = columns
                 device = DisplayDevice(
@@ -160,9 +133,7 @@ class LiveDisplayService:
                     token = PushToken(platform=platform, value=token_value, apns_environment=apns_environment)
                     states.append((token, build_state(event, event_key, content, data_as_of)))
             if progress_rows:
-                values = bind_rows([Device.id, *PROGRESS_COLUMNS], progress_rows)
-                new_values = {name: values.c[name] for name in DisplayProgress._fields}
-                await session.execute(update(Device).where(Device.id == values.c.id).values(new_values))
+                await connection.execute(UPDATE_PROGRESS, PROGRESS_ROWS.bind_rows(progress_rows))
 
         for token, state in states:
             self._submit_state(token, state)

@@ -2,8 +2,9 @@
 
 from functools import partial
 
+from sqlalchemy.ext.asyncio import AsyncEngine
+
 from queueside.clock import Clock
-from queueside.database import SessionFactory
 from queueside.devices.schemas import DeviceRegistration
 from queueside.push.alert_dispatcher import AlertDispatcher
 from queueside.push.call_queue import GatewayCallQueue
@@ -13,12 +14,12 @@ from queueside.push.live_display_service import LiveDisplayService
 
 
 class PushServices:
-    def __init__(self, gateway: PushGateway, sessions: SessionFactory, clock: Clock) -> None:
+    def __init__(self, gateway: PushGateway, engine: AsyncEngine, clock: Clock) -> None:
         self._gateway = gateway
-        self.failures = DeliveryFailures(sessions)
-        self.alert_dispatcher = AlertDispatcher(gateway, self.failures, sessions, clock)
+        self.failures = DeliveryFailures(engine)
+        self.alert_dispatcher = AlertDispatcher(gateway, self.failures, engine, clock)
         self.call_queue = GatewayCallQueue(self.failures, clock)
-        self.live_displays = LiveDisplayService(gateway, self.call_queue, sessions, clock)
+        self.live_displays = LiveDisplayService(gateway, self.call_queue, engine, clock)
 
     def is_available(self) -> bool:
         return bool(getattr(self._gateway, "is_available", True))

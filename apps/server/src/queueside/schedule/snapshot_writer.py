@@ -55,7 +55,7 @@ class SnapshotWriter:
                 if stored is None or find_status_changes(stored, schedule):
                     event.status_changed_at = self._clock()
                 if self._has_gateway:
-                    await queue_alerts(session, stored, schedule, self._clock())
+                    await queue_alerts(await session.connection(), stored, schedule, self._clock())
             event.data_as_of = status.data_as_of
             await session.execute(select(func.pg_notify(SNAPSHOT_CHANNEL, event.key)))
 
