@@ -1,9 +1,7 @@
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { G } from "react-native-svg";
 
-import { ViewportSvg } from "@/components/viewport/ViewportSvg";
 import type { BoardEditor } from "@/hooks/board/useBoardEditor";
 import { useBoardGestures } from "@/hooks/board/useBoardGestures";
 import type { DrawingTools } from "@/hooks/board/useDrawingTools";
@@ -11,24 +9,17 @@ import { useInteractionHandler } from "@/hooks/board/useInteractionHandler";
 import { useViewport } from "@/hooks/viewport/useViewport";
 import { useBoardSettings } from "@/stores/boardSettingsStore";
 import { RADIUS, TOUCH_TARGET } from "@/theme/tokens";
-import { getContentBounds, getFieldTransform } from "@/utilities/board/fieldView";
+import { getContentBounds } from "@/utilities/board/fieldView";
 import { getStationTeam, getTokenPosition, type Station, STATIONS } from "@/utilities/board/stations";
 import { getFitScale } from "@/utilities/viewport/viewport";
 
-import { DraftStroke } from "./DraftStroke";
-import { FieldDrawing } from "./FieldDrawing";
 import { FieldImage } from "./FieldImage";
 import { RobotToken } from "./RobotToken";
-import { StrokePaths } from "./StrokePaths";
+import { StrokeLayers } from "./StrokeLayers";
 import { ROBOT_SIZE } from "./TokenFace";
 
 /** In points per inch. */
 const MAX_SCALE = 4;
-/**
- * A change to an SVG layer redraws all of it. New strokes therefore share the upper layer with the draft,
- * and move to the field's layer only in batches of this size.
- */
-const STROKE_BATCH_SIZE = 24;
 
 interface BoardCanvasProps {
   editor: BoardEditor;
@@ -60,8 +51,6 @@ export function BoardCanvas({ editor, tools, rotation, onTokenPress }: BoardCanv
     useInteractionHandler(editor, tools, onTokenPress)
   );
 
-  const batchedCount = strokes.length - (strokes.length % STROKE_BATCH_SIZE);
-  const fieldTransform = getFieldTransform(fieldView);
   return (
     <GestureDetector gesture={gesture}>
       <View testID="board-canvas" collapsable={false} onLayout={viewport.onLayout} style={styles.canvas}>
@@ -70,18 +59,14 @@ export function BoardCanvas({ editor, tools, rotation, onTokenPress }: BoardCanv
             {field.imageKey && (
               <FieldImage imageKey={field.imageKey} fieldView={fieldView} viewport={viewport} />
             )}
-            <ViewportSvg viewport={viewport}>
-              <FieldDrawing fieldId={field.id} rotation={rotation} />
-              <G transform={fieldTransform}>
-                <StrokePaths strokes={strokes.slice(0, batchedCount)} />
-              </G>
-            </ViewportSvg>
-            <ViewportSvg viewport={viewport}>
-              <G transform={fieldTransform}>
-                <StrokePaths strokes={strokes.slice(batchedCount)} />
-                <DraftStroke {...liveInput} tool={tools.tool} color={tools.color} />
-              </G>
-            </ViewportSvg>
+            <StrokeLayers
+              fieldId={field.id}
+              fieldView={fieldView}
+              strokes={strokes}
+              tools={tools}
+              liveInput={liveInput}
+              viewport={viewport}
+            />
             {STATIONS.map((station) => (
               <RobotToken
                 key={station.id}

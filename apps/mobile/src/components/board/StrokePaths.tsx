@@ -22,14 +22,7 @@ const StrokePath = memo(function StrokePath({ stroke }: { stroke: Stroke }): Rea
   );
 });
 
-function hasSameStrokes(previous: StrokePathsProps, next: StrokePathsProps): boolean {
-  return (
-    previous.strokes.length === next.strokes.length &&
-    previous.strokes.every((stroke, index) => stroke === next.strokes[index])
-  );
-}
-
-/** In field coordinates. It compares the strokes one by one, so `strokes` may be a new slice in each render. */
+/** In field coordinates. */
 export const StrokePaths = memo(function StrokePaths({ strokes }: StrokePathsProps): ReactNode {
   return strokes.map((stroke) => <StrokePath key={stroke.id} stroke={stroke} />);
-}, hasSameStrokes);
+});
