@@ -41,7 +41,7 @@ async def test_chunked_body_is_refused_as_soon_as_it_exceeds_the_limit(server, p
     [
         ("GET", "/unknown", None, 404),
         ("GET", "/devices", None, 405),
-        ("POST", "/devices", b"{", 422),
+        ("POST", "/devices", b"{", 400),
         ("POST", "/devices", b"\xff", 400),
         ("POST", "/devices", b"[" * 10_000, 400),
         ("POST", "/devices", json.dumps(build_registration(eventKey="\ud83c")), 422),
