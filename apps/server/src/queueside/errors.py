@@ -54,7 +54,7 @@ def add_error_handlers(api: FastAPI) -> None:
 
     @api.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:
-        # FastAPI answers 400 to every other undecodable body, and which kind one is varies with Python.
+        # FastAPI answers 400 to the other decoding errors, such as nesting beyond the interpreter's limit.
         if error.errors()[0]["type"] == "json_invalid":
             return build_error_response(HTTPException(400, "The request body is not valid JSON."))
         # The input values are left out: they can hold tokens.

@@ -1,4 +1,4 @@
-"""The SQL that fills and drains the alert outbox, built once because that costs more than running it."""
+"""The SQL that fills and drains the alert outbox, built once and not for each batch."""
 
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert

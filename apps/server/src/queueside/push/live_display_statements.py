@@ -1,4 +1,4 @@
-"""The SQL of a live display pass, built once because building a statement costs more than running it."""
+"""The SQL of a live display pass, built once and not for each batch."""
 
 from sqlalchemy import bindparam, exists, or_, select, update
 
